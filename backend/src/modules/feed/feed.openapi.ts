@@ -1,0 +1,16 @@
+import type { ZodOpenApiPathsObject } from 'zod-openapi';
+
+import { describeOperation } from '../../shared/openapi-operation.js';
+import { feedPageSchema, feedParamsSchema, feedQuerySchema } from './feed.validation.js';
+
+export const feedPaths: ZodOpenApiPathsObject = {
+  '/feeds/{feedKey}/items': {
+    get: describeOperation({
+      operationId: 'getFeedItems',
+      summary: 'Read a page of a feed: the top, a cursor or a position',
+      params: feedParamsSchema,
+      query: feedQuerySchema,
+      response: feedPageSchema,
+    }),
+  },
+};

@@ -1,0 +1,14 @@
+import type { PositionModel } from './position.model.js';
+import type { Position } from './position.validation.js';
+
+export function mapPosition(row: PositionModel): Position {
+  return {
+    postUri: row.postUri,
+    reposterDid: row.reposterDid ?? undefined,
+    sortedAt: row.sortedAt.toISOString(),
+    offsetPx: row.offsetPx,
+    updatedAt: row.updatedAt.toISOString(),
+    deviceId: row.deviceId,
+    deviceType: row.deviceType,
+  };
+}
