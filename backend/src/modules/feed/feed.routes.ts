@@ -1,4 +1,11 @@
+import { Router } from 'express';
+
 import type { ApiModule } from '../../shared/api-module.js';
+import * as feedController from './feed.controller.js';
 import { feedPaths } from './feed.openapi.js';
 
-export const feedModule: ApiModule = { paths: feedPaths };
+const router = Router();
+
+router.get('/feeds/:feedKey/items', feedController.getFeedItems);
+
+export const feedModule: ApiModule = { router, paths: feedPaths };

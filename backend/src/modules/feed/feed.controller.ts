@@ -1,0 +1,14 @@
+import type { Request, Response } from 'express';
+
+import { getAccountContext } from '../../shared/request-context.js';
+import * as feedService from './feed.service.js';
+import { feedParamsSchema, feedQuerySchema } from './feed.validation.js';
+
+export async function getFeedItems(request: Request, response: Response): Promise<void> {
+  const feedRequest = {
+    ...feedParamsSchema.parse(request.params),
+    ...feedQuerySchema.parse(request.query),
+    acceptLanguage: request.get('Accept-Language'),
+  };
+  response.json(await feedService.readFeedPage(getAccountContext(request), feedRequest));
+}
