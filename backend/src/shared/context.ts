@@ -1,11 +1,12 @@
 import type { EventEmitter } from 'node:events';
+import type { Server } from 'node:http';
 
 import type { Client, DidString } from '@atproto/lex';
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
 
 import type { Config } from '../config/config.js';
-import type { Network } from '../network/network.js';
+import type { ClientOptions, Network } from '../network/network.js';
 
 export interface AppEvents {
   sessionEnded: [session: { did: string; sessionId: string }];
@@ -17,6 +18,7 @@ export interface AppContext {
   logger: Logger;
   database: Sequelize;
   network: Network;
+  httpServer: Server;
   events: EventEmitter<AppEvents>;
 }
 
@@ -29,4 +31,6 @@ export interface AccountContext {
   hasChatAccess: boolean;
   /** Calls the account's PDS, proxied to the AppView by default. Refreshes its own tokens. */
   client: Client;
+  /** Builds a client like `client` with its own limits, for large uploads and downloads. */
+  createClient: (options: ClientOptions) => Client;
 }
