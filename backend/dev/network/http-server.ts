@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import type { UriString } from '@atproto/lex';
+import type { Express } from 'express';
+
+const LOOPBACK_HOST = '127.0.0.1';
+
+export interface HttpServer {
+  url: UriString;
+  close(): Promise<void>;
+}
+
+export interface ListenOptions {
+  /** 0 selects any free port. */
+  port: number;
+  /** The machine's LAN address. When set, the server listens on every interface. */
+  publicHost?: string;
+}
+
+export async function startHttpServer(
+  expressApp: Express,
+  { port, publicHost }: ListenOptions,
+): Promise<HttpServer> {
+  const server = createServer(expressApp).listen(port, publicHost ? '0.0.0.0' : LOOPBACK_HOST);
+  await once(server, 'listening');
+
+  const address = server.address();
+  if (address === null || typeof address === 'string') {
+    throw new Error(`Server on port ${port} has no TCP address`);
+  }
+  return {
+    url: `http://${publicHost ?? LOOPBACK_HOST}:${address.port}`,
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
