@@ -3,11 +3,11 @@ import { fetchPublicAddress } from '../src/network/public-transport.js';
 import { stopOnSignal } from '../src/shared/shutdown.js';
 import { startServer } from '../src/start-server.js';
 import { loadDevState } from './dev-state.js';
-import { getPublicHost } from './public-host.js';
+import { getPublicHost, LOOPBACK_HOST } from './public-host.js';
 
 const environment = omitEmptyVariables(process.env);
 // Loopback by default, because this server receives real passwords over plain HTTP.
-const { HOST = '127.0.0.1', PORT = '4000', DATA_DIRECTORY = '.data/bluesky' } = environment;
+const { HOST = LOOPBACK_HOST, PORT = '4000', DATA_DIRECTORY = '.data/bluesky' } = environment;
 const { secrets } = await loadDevState(DATA_DIRECTORY);
 
 const config = parseConfig({

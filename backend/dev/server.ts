@@ -7,7 +7,7 @@ import accounts from './accounts.json' with { type: 'json' };
 import { loadDevState } from './dev-state.js';
 import { startFakeNetwork } from './network/fake-network.js';
 import { buildNetworkEnvironment } from './network-environment.js';
-import { getPublicHost } from './public-host.js';
+import { getPublicHost, LOOPBACK_HOST } from './public-host.js';
 import { seedNetwork } from './seed/seed-network.js';
 
 /** End-to-end suites share one address and a few accounts. */
@@ -24,7 +24,10 @@ const { HOST, PORT = '4000', DATA_DIRECTORY = '.data/dev' } = environment;
 const publicHost = getPublicHost(HOST);
 const { createdAt, secrets } = await loadDevState(DATA_DIRECTORY);
 
-const network = await startFakeNetwork({ port: Number(PORT) + 1, publicHost });
+const network = await startFakeNetwork({
+  port: Number(PORT) + 1,
+  publicHost: publicHost === LOOPBACK_HOST ? undefined : publicHost,
+});
 await seedNetwork(network.seedTarget, {
   seededAt: createdAt,
   cacheDirectory: path.join(import.meta.dirname, '../.data/seed-cache'),
@@ -32,6 +35,8 @@ await seedNetwork(network.seedTarget, {
 
 const config = parseConfig({
   ...secrets,
+  // A session stores the fake network's URL, so a new LAN address must lead to a new sign-in.
+  ENCRYPTION_SECRET: `${secrets.ENCRYPTION_SECRET}${network.url}`,
   PUBLIC_URL: `http://${publicHost}:${PORT}`,
   TRUST_PROXY: '0',
   LOG_LEVEL: 'warn',
