@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { startSession } from './auth/sessions.js';
 import { expirableKindSchema, faultRuleSchema } from './faults/fault-rule.js';
+import { getPasswordScope } from './pds/session-methods.js';
 import type { SeedTarget, StrongRef } from './seed-target.js';
 import type { NetworkState } from './state/network-state.js';
 
@@ -59,7 +60,8 @@ export function createControlRouter(state: NetworkState, seedTarget: SeedTarget)
 
   addCommand('createAccount', accountSchema, async (account) => {
     const did = await seedTarget.createAccount(account);
-    return { did, ...startSession(state, did) };
+    const scope = getPasswordScope(state.accounts.get(did), account.password);
+    return { did, ...startSession(state, did, scope) };
   });
   addCommand(
     'setAccountStatus',

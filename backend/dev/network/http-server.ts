@@ -5,8 +5,10 @@ import type { UriString } from '@atproto/lex';
 import type { Express } from 'express';
 
 const LOOPBACK_HOST = '127.0.0.1';
+// With Node's 5 s default, a busy client can reuse a socket that the server is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 15 * 60 * 1000;
 
-export interface HttpServer {
+interface HttpServer {
   url: UriString;
   close(): Promise<void>;
 }
@@ -22,7 +24,8 @@ export async function startHttpServer(
   expressApp: Express,
   { port, publicHost }: ListenOptions,
 ): Promise<HttpServer> {
-  const server = createServer(expressApp).listen(port, publicHost ? '0.0.0.0' : LOOPBACK_HOST);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, expressApp);
+  server.listen(port, publicHost ? '0.0.0.0' : LOOPBACK_HOST);
   await once(server, 'listening');
 
   const address = server.address();

@@ -1,6 +1,6 @@
 const BOX_HEADER_BYTES = 8;
 
-export interface Mp4Box {
+interface Mp4Box {
   /** The position of the box's header within its parent's body. */
   offset: number;
   body: Buffer;

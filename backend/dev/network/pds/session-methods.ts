@@ -19,7 +19,7 @@ function createCredentialsError(): AuthRequiredError {
   return new AuthRequiredError('Invalid identifier or password');
 }
 
-function getPasswordScope(account: Account, password: string): AccessScope {
+export function getPasswordScope(account: Account, password: string): AccessScope {
   if (password === account.password) {
     return account.hasChatAccess === false ? 'com.atproto.appPass' : 'com.atproto.access';
   }
