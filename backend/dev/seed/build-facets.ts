@@ -15,15 +15,18 @@ function resolveLinkTarget(context: SeedContext, linkTarget: LinkTarget): string
   return `https://bsky.app/profile/${host}/post/${rkey}`;
 }
 
+/** Detects facets in `text`. An entry of `links` replaces the facet detected for its label. */
 export function buildFacets(context: SeedContext, { text, links = {} }: SeedPost): Facet[] {
   const richText = new RichText({ text });
   richText.detectFacetsWithoutResolution();
 
-  const detectedFacets = [...richText.segments()].flatMap(({ facet, mention }): Facet[] => {
-    if (!facet) return [];
-    if (!mention) return [facet];
-    return [{ ...facet, features: [{ ...mention, did: context.resolveHandle(mention.did) }] }];
-  });
+  const detectedFacets = [...richText.segments()].flatMap(
+    ({ text: segmentText, facet, mention }): Facet[] => {
+      if (!facet || segmentText in links) return [];
+      if (!mention) return [facet];
+      return [{ ...facet, features: [{ ...mention, did: context.resolveHandle(mention.did) }] }];
+    },
+  );
   const linkFacets = Object.entries(links).map(([label, linkTarget]) => {
     const byteStart = Buffer.from(text).indexOf(label);
     return {
