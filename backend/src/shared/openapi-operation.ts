@@ -29,7 +29,7 @@ export function describeOperation(description: OperationDescription): ZodOpenApi
     operationId,
     summary,
     security: isPublic ? [] : [{ accessToken: [] }],
-    requestParams: { path: params, query },
+    requestParams: { ...(params && { path: params }), ...(query && { query }) },
     requestBody: body && { required: true, content: describeJson(body) },
     responses: {
       ...successResponse,

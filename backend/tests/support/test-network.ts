@@ -1,6 +1,5 @@
+import { fetchLoopbackAddress } from '../../dev/loopback-transport.js';
 import { startFakeNetwork } from '../../dev/network/fake-network.js';
-
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 function connectInteropNetwork({ settings, controlUrl }) {
   async function sendCommand(path, body = {}) {
@@ -15,11 +14,7 @@ function connectInteropNetwork({ settings, controlUrl }) {
 
   return {
     settings,
-    fetch: (url, init) => {
-      const { hostname } = new URL(url);
-      if (LOOPBACK_HOSTS.includes(hostname)) return fetch(url, init);
-      return Promise.reject(new Error(`${hostname} is not a loopback host`));
-    },
+    fetch: fetchLoopbackAddress,
     waitForIndexing: () => sendCommand('/process-all'),
     addLabel: (subject, value) => sendCommand('/labels', { subject, value }),
     close: () => Promise.resolve(),
