@@ -52,9 +52,7 @@ export async function readNewerPage(
 ): Promise<FeedPage> {
   const { edge } = request;
   const scan = new TimelineScan(reader, request.scan);
-  const isComplete = await scan.readUntil(
-    () => scan.oldestSortTime < edge.sortedAt || findItemIndex(scan.items, edge) !== undefined,
-  );
+  const isComplete = await scan.readUntil(() => scan.hasReached(edge));
   if (!isComplete) return buildRetryPage({ ...request, scan: scan.getResumeState() });
 
   const isHistoryTruncated = request.isHistoryTruncated === true || scan.hasEndedAbove(edge);

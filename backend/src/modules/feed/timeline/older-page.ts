@@ -21,7 +21,10 @@ export async function readOlderPage(
 ): Promise<FeedPage> {
   const { edge } = request;
   const scan = new TimelineScan(reader, request.scan);
-  await scan.readUntil(() => scan.items.length - findStartIndex(scan.items, edge) >= MIN_PAGE_SIZE);
+  await scan.readUntil(() => {
+    const olderItemCount = scan.items.length - findStartIndex(scan.items, edge);
+    return olderItemCount >= MIN_PAGE_SIZE && (!edge || scan.hasReached(edge));
+  });
 
   const startIndex = findStartIndex(scan.items, edge);
   if (startIndex === scan.items.length && !scan.isAtEnd) {

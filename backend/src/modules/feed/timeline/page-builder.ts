@@ -43,7 +43,8 @@ function buildOlderCursor(scan: TimelineScan, range: PageRange): string | null {
     getPoint(scan.items.slice(startIndex, endIndex).at(-1)) ??
     (fallbackEdge && { sortedAt: fallbackEdge.sortedAt });
   const checkpoints = scan.getCheckpointsAbove(endIndex);
-  return encodeCursor({ type: 'older', scan: { checkpoints }, edge });
+  const { suspectedEndCursor } = scan.getResumeState();
+  return encodeCursor({ type: 'older', scan: { checkpoints, suspectedEndCursor }, edge });
 }
 
 /** Every page has both cursors, because the app can store any run of pages as its window. */

@@ -22,8 +22,8 @@ const scanStateSchema = z.object({
   checkpoints: z.array(checkpointSchema).max(MAX_CHECKPOINT_COUNT),
   /** The last item that earlier requests of this scan read and discarded. */
   lastSkippedItem: pointSchema.optional(),
-  /** The sort time below which a cursor returned nothing, causing a restart from the top. */
-  suspectedEndTime: timestampSchema.optional(),
+  /** The network cursor that returned nothing, which caused a restart from the top. */
+  suspectedEndCursor: z.string().optional(),
 });
 
 const olderRequestSchema = z.object({

@@ -1,6 +1,6 @@
 import type { FeedItem } from '../feed.validation.js';
 import type { Checkpoint, ScanState, TimelinePoint } from './timeline-cursor.js';
-import { getPoint } from './timeline-point.js';
+import { findItemIndex, getPoint } from './timeline-point.js';
 
 const MAX_NETWORK_PAGE_COUNT = 5;
 /** Sort times are `toISOString` values, which compare as strings. */
@@ -47,11 +47,9 @@ export class TimelineScan {
     for (let pageCount = 0; !this.isAtEnd && !isDone(); pageCount += 1) {
       if (pageCount === MAX_NETWORK_PAGE_COUNT) return false;
 
-      const cursor = this.state.checkpoints.at(-1)?.cursor;
-      const page = await this.readPage(cursor);
-      if (cursor && this.isCursorExpirySuspected(page)) this.restartFromTop();
-      else this.appendPage(page);
-      this.isCursorFresh = true;
+      await this.readNextPage();
+      // Stopping here would make the next request restart from the top again.
+      if (this.isAtSuspectedEnd()) await this.readNextPage();
     }
     return true;
   }
@@ -77,20 +75,34 @@ export class TimelineScan {
     );
   }
 
+  hasReached(point: TimelinePoint): boolean {
+    return this.oldestSortTime < point.sortedAt || findItemIndex(this.items, point) !== undefined;
+  }
+
   /** True if the network has a history and it ends above `point`. */
   hasEndedAbove(point: TimelinePoint): boolean {
     const hasHistory = this.oldestSortTime !== MAX_SORT_TIME;
     return this.isAtEnd && hasHistory && this.oldestSortTime > point.sortedAt;
   }
 
-  /** An expired cursor looks like the end of history; only a scan from the top tells them apart. */
-  private isCursorExpirySuspected({ entries, cursor }: NetworkPage): boolean {
-    if (entries.length > 0 || cursor || this.isCursorFresh) return false;
-    return this.state.suspectedEndTime !== this.oldestSortTime;
+  private isAtSuspectedEnd(): boolean {
+    const cursor = this.state.checkpoints.at(-1)?.cursor;
+    return !this.isAtEnd && cursor !== undefined && cursor === this.state.suspectedEndCursor;
   }
 
-  private restartFromTop(): void {
-    this.state = { checkpoints: [], suspectedEndTime: this.oldestSortTime };
+  private async readNextPage(): Promise<void> {
+    const cursor = this.state.checkpoints.at(-1)?.cursor;
+    const page = await this.readPage(cursor);
+    const isEndOrExpired = page.entries.length === 0 && !page.cursor;
+
+    // Only a cursor that this request received from the network is known not to have expired.
+    if (cursor && isEndOrExpired && !this.isCursorFresh) this.restartFromTop(cursor);
+    else this.appendPage(page);
+    this.isCursorFresh = true;
+  }
+
+  private restartFromTop(suspectedEndCursor: string): void {
+    this.state = { checkpoints: [], suspectedEndCursor };
     this.skippedItemCount = 0;
     this.oldestSortTime = MAX_SORT_TIME;
   }
