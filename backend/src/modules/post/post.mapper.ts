@@ -41,12 +41,7 @@ export function mapPost(
 
   const { viewer = {}, labels = [] } = view;
   return {
-    ...content,
     embedType: EMBED_TYPES.get(record.embed?.$type) ?? 'none',
-    embed: {
-      media: isEmbedViewMissing(view) ? { type: 'unknown' } : content.embed.media,
-      record: recordEmbed,
-    },
     replyParentUri: record.reply?.parent.uri,
     replyRootUri: record.reply?.root.uri,
     likeCount: view.likeCount ?? 0,
@@ -61,5 +56,10 @@ export function mapPost(
     isReplyDisabled: viewer.replyDisabled ?? false,
     isQuoteDisabled: viewer.embeddingDisabled ?? false,
     labels: labels.map((label) => label.val),
+    ...content,
+    embed: {
+      media: isEmbedViewMissing(view) ? { type: 'unknown' } : content.embed.media,
+      record: recordEmbed,
+    },
   };
 }
