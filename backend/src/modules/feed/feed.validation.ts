@@ -9,6 +9,8 @@ import {
 import { actorSchema } from '../actor/actor.validation.js';
 import { postSchema } from '../post/post.validation.js';
 
+const queryBooleanSchema = z.stringbool().meta({ override: { type: 'boolean' } });
+
 export const feedParamsSchema = z.object({
   feedKey: z
     .union([z.literal('following'), atUriSchema])
@@ -20,9 +22,8 @@ export const feedQuerySchema = z.object({
   postUri: atUriSchema.optional().describe('With sortedAt: the position to open Following at'),
   reposterDid: didSchema.optional(),
   sortedAt: timestampSchema.optional(),
-  includeReplies: z.stringbool().default(true),
-  recount: z
-    .stringbool()
+  includeReplies: queryBooleanSchema.default(true),
+  recount: queryBooleanSchema
     .default(false)
     .describe('With a newerCursor: count newerItemCount again from the top'),
 });
