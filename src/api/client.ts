@@ -1,0 +1,78 @@
+import { ApiError, hasErrorCode } from './ApiError';
+import type { Session } from './generated/types.gen';
+import { refreshSession } from './session';
+import { sendRequest } from './transport';
+import type { ApiRequest, BackendConnection } from './transport';
+
+export type Tokens = Pick<Session, 'accessJwt' | 'refreshJwt'>;
+
+interface ApiClientOptions {
+  backend: BackendConnection;
+  readTokens(): Promise<Tokens | null>;
+  onSessionRefreshed(session: Session): Promise<void>;
+  onSessionRevoked(): void;
+}
+
+/** The backend, as one signed-in account. */
+export interface ApiClient {
+  baseUrl: string;
+  request<Result>(request: ApiRequest<Result>): Promise<Result>;
+  /**
+   * For uploads, downloads and sockets. If `operation` throws ACCESS_TOKEN_INVALID, the token is
+   * refreshed and `operation` runs once more.
+   */
+  runWithAccessToken<Result>(operation: (accessToken: string) => Promise<Result>): Promise<Result>;
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { backend } = options;
+  let pendingRefresh: Promise<string> | null = null;
+
+  async function requireTokens(): Promise<Tokens> {
+    const tokens = await options.readTokens();
+    if (!tokens) throw new ApiError('SESSION_REVOKED', 'The secure store holds no tokens');
+    return tokens;
+  }
+
+  async function replaceAccessToken(expiredToken: string): Promise<string> {
+    const tokens = await requireTokens();
+    const isAlreadyReplaced = tokens.accessJwt !== expiredToken;
+    if (isAlreadyReplaced) return tokens.accessJwt;
+
+    const session = await refreshSession(backend, tokens.refreshJwt);
+    await options.onSessionRefreshed(session);
+    return session.accessJwt;
+  }
+
+  async function runWithRefresh<Result>(
+    operation: (accessToken: string) => Promise<Result>,
+  ): Promise<Result> {
+    const { accessJwt } = await requireTokens();
+    try {
+      return await operation(accessJwt);
+    } catch (error) {
+      if (!hasErrorCode(error, 'ACCESS_TOKEN_INVALID')) throw error;
+      pendingRefresh ??= replaceAccessToken(accessJwt).finally(() => {
+        pendingRefresh = null;
+      });
+      return operation(await pendingRefresh);
+    }
+  }
+
+  async function runWithAccessToken<Result>(
+    operation: (accessToken: string) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      return await runWithRefresh(operation);
+    } catch (error) {
+      if (hasErrorCode(error, 'SESSION_REVOKED')) options.onSessionRevoked();
+      throw error;
+    }
+  }
+
+  return {
+    baseUrl: backend.baseUrl,
+    request: (request) => runWithAccessToken((token) => sendRequest(backend, request, token)),
+    runWithAccessToken,
+  };
+}

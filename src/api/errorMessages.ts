@@ -1,0 +1,67 @@
+import { ApiError } from './ApiError';
+import type { ApiErrorCode } from './ApiError';
+
+const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
+
+const MESSAGES: Record<ApiErrorCode, string> = {
+  OFFLINE: 'Offline. Check your connection and try again.',
+  TIMEOUT: 'That took too long. Please try again.',
+  INVALID_RESPONSE: "Dogear's server isn't answering properly. Try again in a moment.",
+  INVALID_REQUEST: "That didn't look right. Check it and try again.",
+  INVALID_CURSOR: 'This list is out of date. Refresh it to carry on.',
+  PAYLOAD_TOO_LARGE: "That's too large to send.",
+  NOT_FOUND: "That isn't available any more.",
+  FORBIDDEN: "Your account isn't allowed to do that.",
+  CONFLICT: 'That was changed somewhere else. Please try again.',
+  RATE_LIMITED: 'Too many attempts. Wait a few minutes and try again.',
+  UPSTREAM_UNAVAILABLE: "Couldn't reach your hosting server. Try again in a moment.",
+  UPSTREAM_REFUSED: 'Your hosting server turned that down.',
+  UPSTREAM_UNSUPPORTED: "Your hosting server doesn't offer this.",
+  INTERNAL_ERROR: GENERIC_MESSAGE,
+  ACCESS_TOKEN_INVALID: GENERIC_MESSAGE,
+  SESSION_REVOKED: 'Your session has ended. Sign in again to carry on.',
+  INVALID_CREDENTIALS: 'Wrong handle or password',
+  AUTH_FACTOR_REQUIRED: 'Enter the code that was emailed to you.',
+  AUTH_FACTOR_INVALID: 'That code is wrong or has expired.',
+  ACCOUNT_SUSPENDED: 'This account has been suspended.',
+  ACCOUNT_DEACTIVATED: 'This account is deactivated.',
+  ADDRESS_NOT_ALLOWED: 'Use a public server address that starts with https://',
+  IDENTITY_MISMATCH: "That server doesn't host this account.",
+  FEED_UNAVAILABLE: "This feed isn't responding right now.",
+  POST_NOT_FOUND: 'This post has been deleted.',
+  PROFILE_NOT_FOUND: "This account doesn't exist.",
+  ACTOR_BLOCKED: 'You have blocked this account.',
+  BLOCKED_BY_ACTOR: 'This account has blocked you.',
+  INVALID_SEARCH_QUERY: "That search couldn't be understood. Try different words.",
+  TEXT_TOO_LONG: 'That text is too long.',
+  REPLY_DISABLED: 'The author has limited who can reply.',
+  QUOTE_DISABLED: "The author doesn't allow quotes of this post.",
+  UNSUPPORTED_MEDIA_TYPE: "That file isn't a photo, video or GIF that Dogear can use.",
+  MEDIA_UNREADABLE: "That file is damaged and can't be read.",
+  MEDIA_EXPIRED: 'The upload has expired. Please try again.',
+  IMAGE_TOO_LARGE: 'That image is too large.',
+  VIDEO_TOO_LARGE: 'Videos can be up to 100 MB.',
+  VIDEO_TOO_LONG: 'Videos can be up to 3 minutes long.',
+  VIDEO_QUOTA_EXCEEDED: "You've reached today's limit for video uploads.",
+  VIDEO_PROCESSING_FAILED: "That video couldn't be processed.",
+  EMAIL_UNCONFIRMED: 'Confirm your email address on Bluesky to post videos.',
+  LINK_CARD_UNAVAILABLE: "Couldn't load a preview of that link.",
+  PUSH_UNAVAILABLE: "Alerts aren't available on this Dogear server.",
+  CHAT_SCOPE_MISSING: "This app password doesn't allow direct messages.",
+  CONVERSATION_NOT_FOUND: "This chat isn't available any more.",
+  CONVERSATION_LOCKED: 'This chat is locked.',
+  RECIPIENT_UNAVAILABLE: "This person can't be messaged.",
+  REACTION_LIMIT_REACHED: 'You can add up to 5 reactions to a message.',
+  MEMBER_LIMIT_REACHED: 'This group is full.',
+  OWNER_CANNOT_LEAVE: "You own this group, so you can't leave it.",
+  INVITE_INVALID: 'This invite is no longer valid.',
+  INVITE_FOLLOW_REQUIRED: "Only people that the group's owner follows can join.",
+  ARCHIVE_NOT_ALLOWED: 'The author shows their posts only to people who are signed in.',
+  ARCHIVE_LIMIT_REACHED: 'You have too many archives. Delete one to make another.',
+  BACKUP_FAILED: "Your backup couldn't be collected. Please try again.",
+};
+
+/** Returns the user's words for any thrown value. A server's own message is never shown. */
+export function getErrorMessage(error: unknown): string {
+  return error instanceof ApiError ? MESSAGES[error.code] : GENERIC_MESSAGE;
+}

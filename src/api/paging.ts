@@ -1,0 +1,33 @@
+interface CursorPage {
+  cursor?: string;
+}
+
+interface CursorPagingOptions {
+  initialPageParam: string | undefined;
+  getNextPageParam(
+    lastPage: CursorPage,
+    pages: unknown,
+    lastCursor: unknown,
+    requestedCursors: (string | undefined)[],
+  ): string | undefined;
+}
+
+/** Spread into `infiniteQueryOptions` for an endpoint that answers `{items, cursor}`. */
+export const cursorPagingOptions: CursorPagingOptions = {
+  initialPageParam: undefined,
+  getNextPageParam: ({ cursor }, _pages, _lastCursor, requestedCursors) =>
+    requestedCursors.includes(cursor) ? undefined : cursor,
+};
+
+/** Joins the items of all pages, keeping the first item with each key. */
+export function flattenPages<Item>(
+  pages: { items: Item[] }[] | undefined,
+  getKey: (item: Item) => string,
+): Item[] {
+  const itemsByKey = new Map<string, Item>();
+  for (const item of pages?.flatMap((page) => page.items) ?? []) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) itemsByKey.set(key, item);
+  }
+  return [...itemsByKey.values()];
+}

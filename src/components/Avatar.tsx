@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Image } from './Image';
+
+interface AvatarProps {
+  uri: string | undefined;
+  size?: number;
+  /** Feeds and lists are square; people are round. */
+  shape?: 'round' | 'square';
+  fallbackIcon?: IconName;
+}
+
+export function Avatar({
+  uri,
+  size = 40,
+  shape = 'round',
+  fallbackIcon = 'person',
+}: AvatarProps): ReactNode {
+  return (
+    <View
+      className="items-center justify-center overflow-hidden bg-accentTint"
+      style={{ width: size, height: size, borderRadius: shape === 'round' ? size / 2 : size / 4 }}
+    >
+      {uri ? (
+        <Image uri={uri} transition={0} />
+      ) : (
+        <Icon name={fallbackIcon} size={size / 2} tone="accent" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { TextInput as NativeTextInput } from 'react-native';
+import type { TextInputProps as NativeTextInputProps } from 'react-native';
+
+import { useTheme } from '@/theme/ThemeProvider';
+
+export type TextInputRef = ComponentRef<typeof NativeTextInput>;
+
+export interface TextInputProps extends NativeTextInputProps {
+  ref?: Ref<TextInputRef>;
+}
+
+/** A themed input without a frame. */
+export function TextInput({ className = '', ...props }: TextInputProps): ReactNode {
+  const { colors, isDark } = useTheme();
+
+  return (
+    <NativeTextInput
+      placeholderTextColor={colors.foregroundMuted}
+      selectionColor={colors.accent}
+      cursorColor={colors.accentText}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      className={`min-w-0 font-medium text-body text-foreground outline-none ${className}`}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+/** Replaces the whole app after a render error, so it brings its own theme. */
+export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <ThemeProvider>
+      <Screen>
+        <EmptyState
+          icon="bandage-outline"
+          title="Something went wrong"
+          message="Your reading position and drafts are safe."
+          action={{ label: 'Try again', onPress: retry }}
+        />
+      </Screen>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `listener` when the app enters or leaves the foreground. */
+export function useAppStateChange(listener: (isForeground: boolean) => void): void {
+  const handleChange = useEffectEvent(listener);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      handleChange(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+}
