@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAccountScope } from '@/auth/AccountScope';
+import { Button } from '@/components/Button';
+import { showErrorToast } from '@/components/toast';
+import { FLOATING_SHADOW } from '@/theme/shadows';
+import { formatQuantity } from '@/utils/formatCount';
+
+import { jumpToTop } from './timelineJumps';
+import { countItemsAbove } from './timelineRows';
+import type { TimelineRow } from './timelineRows';
+import { useTimelineState } from './timelineStore';
+
+interface NewPostsPillProps {
+  rows: TimelineRow[];
+  /** The count of posts above the loaded rows. */
+  newerItemCount: number;
+  onBeforeJump: () => void;
+}
+
+export function NewPostsPill({ rows, newerItemCount, onBeforeJump }: NewPostsPillProps): ReactNode {
+  const scope = useAccountScope();
+  const jump = useMutation({
+    mutationFn: () => jumpToTop(scope),
+    onMutate: onBeforeJump,
+    onError: showErrorToast,
+  });
+  const loadedItemCount = useTimelineState(({ viewport }) => countItemsAbove(rows, viewport));
+  const postCount = loadedItemCount + newerItemCount;
+  if (postCount === 0) return null;
+
+  return (
+    <View
+      className="absolute top-2 self-center rounded-full"
+      style={{ boxShadow: FLOATING_SHADOW }}
+    >
+      <Button
+        size="small"
+        icon="arrow-up"
+        label={formatQuantity(postCount, 'new post')}
+        isLoading={jump.isPending}
+        onPress={() => jump.mutate()}
+      />
+    </View>
+  );
+}

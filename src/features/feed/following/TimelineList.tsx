@@ -1,0 +1,94 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useRef, useState } from 'react';
+import type { ReactNode } from 'react';
+
+import { useAccountScope } from '@/auth/AccountScope';
+import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
+import { ListStatusRow } from '@/components/ListStatusRow';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+
+import type { Anchor } from './anchor';
+import { NewPostsPill } from './NewPostsPill';
+import { buildTimelineRows, findAnchorRow, isItemRow } from './timelineRows';
+import type { TimelineRow } from './timelineRows';
+import { TimelineRowView } from './TimelineRowView';
+import { getTimelineStore, useTimelineState } from './timelineStore';
+import type { TimelineWindow } from './timelineStore';
+import { useEdgePaging } from './useEdgePaging';
+import { usePositionTracking } from './usePositionTracking';
+import { useTimelinePages } from './useTimelinePages';
+
+const ESTIMATED_ROW_HEIGHT_PX = 240;
+const VIEWPORT_STABILITY = { data: true, size: true, shouldRestorePosition: isItemRow };
+
+function getInitialScroll(
+  rows: TimelineRow[],
+  viewport: Anchor | null,
+): { index: number; viewOffset: number } | undefined {
+  const row = viewport && findAnchorRow(rows, viewport);
+  return row ? { index: rows.indexOf(row), viewOffset: -viewport.offsetPx } : undefined;
+}
+
+/** Rows are recycled within their type, which spares most of the mounting. */
+function getRowType(row: TimelineRow): string {
+  return row.type === 'item' ? row.item.post.embedType : row.type;
+}
+
+export function TimelineList({ timelineWindow }: { timelineWindow: TimelineWindow }): ReactNode {
+  const { did } = useAccountScope();
+  const listRef = useRef<LegendListRef>(null);
+  const { query, refreshPages } = useTimelinePages(timelineWindow);
+  const { pages } = query.data;
+  const marker = useTimelineState((state) => state.marker);
+  const rows = buildTimelineRows(pages, marker);
+
+  const [initialScroll] = useState(() =>
+    getInitialScroll(rows, getTimelineStore(did).getState().viewport),
+  );
+  const { listProps, flushPosition } = usePositionTracking(listRef);
+  const refreshProps = usePullToRefresh(refreshPages);
+  useEdgePaging(query, rows);
+
+  return (
+    <>
+      <List
+        ref={listRef}
+        items={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={getRowType}
+        renderItem={(row) => <TimelineRowView row={row} timelineWindow={timelineWindow} />}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+        initialScrollIndex={initialScroll}
+        maintainVisibleContentPosition={VIEWPORT_STABILITY}
+        // A tap on the status bar would discard the position with no way back.
+        scrollsToTop={false}
+        ListEmptyComponent={
+          <EmptyState
+            icon="people-outline"
+            title="It's quiet here"
+            message="Posts from the people you follow will appear here."
+            action={{ label: 'Check again', onPress: refreshProps.onRefresh }}
+          />
+        }
+        ListFooterComponent={
+          rows.length > 0 ? (
+            <ListStatusRow
+              hasMore={query.hasNextPage}
+              hasFailed={query.isError}
+              onRetry={query.fetchNextPage}
+              endMessage="That's as far back as it goes"
+            />
+          ) : null
+        }
+        {...listProps}
+        {...refreshProps}
+      />
+      <NewPostsPill
+        rows={rows}
+        newerItemCount={pages[0]?.newerItemCount ?? 0}
+        onBeforeJump={flushPosition}
+      />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { FeedItem, FeedPage, TimelinePosition } from '@/api/generated/types.gen';
+
+import { matchesAnchor } from './anchor';
+import type { Anchor } from './anchor';
+
+export interface ItemRow {
+  type: 'item';
+  key: string;
+  item: FeedItem;
+  /** The count of loaded items above this one. */
+  itemIndex: number;
+}
+
+export type TimelineRow =
+  | ItemRow
+  | { type: 'marker'; key: string; position: TimelinePosition }
+  | { type: 'truncatedHistory' | 'newerStatus'; key: string };
+
+export function isItemRow(row: TimelineRow): row is ItemRow {
+  return row.type === 'item';
+}
+
+export function buildTimelineRows(
+  pages: FeedPage[],
+  marker: TimelinePosition | null,
+): TimelineRow[] {
+  const rows: TimelineRow[] = pages[0]?.isTop ? [] : [{ type: 'newerStatus', key: 'newerStatus' }];
+  let itemIndex = 0;
+
+  for (const page of pages) {
+    for (const item of page.items) {
+      if (marker && matchesAnchor(item, marker))
+        rows.push({ type: 'marker', key: 'marker', position: marker });
+      rows.push({ type: 'item', key: item.itemKey, item, itemIndex });
+      itemIndex += 1;
+    }
+    if (page.isHistoryTruncated)
+      rows.push({ type: 'truncatedHistory', key: `truncatedHistory|${rows.at(-1)?.key}` });
+  }
+  return rows;
+}
+
+/** Returns the anchor's row or, if that item has been removed, the nearest older one. */
+export function findAnchorRow(rows: TimelineRow[], anchor: Anchor): ItemRow | undefined {
+  const itemRows = rows.filter(isItemRow);
+  return (
+    itemRows.find(({ item }) => matchesAnchor(item, anchor)) ??
+    itemRows.find(({ item }) => item.sortedAt < anchor.sortedAt) ??
+    itemRows.at(-1)
+  );
+}
+
+export function countItemsAbove(rows: TimelineRow[], viewport: Anchor | null): number {
+  if (!viewport) return 0;
+  return findAnchorRow(rows, viewport)?.itemIndex ?? 0;
+}

@@ -1,0 +1,111 @@
+import type { TimelinePosition } from '@/api/generated/types.gen';
+import { fetchPosition, putPosition } from '@/api/position';
+import { convertToServerTime } from '@/api/serverClock';
+import type { AccountScope } from '@/auth/AccountScope';
+import { getDeviceId } from '@/storage/deviceIdentity';
+import { getSettingsStore } from '@/storage/settings';
+import { getPositionStore } from '@/storage/timelineStorage';
+import type { SavedPosition } from '@/storage/timelineStorage';
+
+import { isSameItem } from './anchor';
+import { chooseRemoteAction } from './remotePosition';
+import { reportAnchorNotFound } from './timelineJumps';
+import { getTimelineStore } from './timelineStore';
+import { loadTopWindow, loadWindowAt, showWindow } from './timelineWindow';
+
+function getPositionOnServerClock({ position, isPending }: SavedPosition): TimelinePosition | null {
+  if (!position || !isPending) return position;
+  const updatedAt = new Date(convertToServerTime(Date.parse(position.updatedAt))).toISOString();
+  return { ...position, updatedAt };
+}
+
+function getRemoteAction(
+  did: string,
+  remote: TimelinePosition,
+): ReturnType<typeof chooseRemoteAction> {
+  const savedPosition = getPositionStore(did).getState();
+  return chooseRemoteAction(remote, {
+    local: getPositionOnServerClock(savedPosition),
+    lastRemoteUpdatedAt: savedPosition.lastRemoteUpdatedAt,
+    deviceId: getDeviceId(),
+    hasScrolled: getTimelineStore(did).getState().hasScrolled,
+  });
+}
+
+async function jumpToRemotePosition(
+  scope: AccountScope,
+  remote: TimelinePosition,
+  signal: AbortSignal,
+): Promise<void> {
+  const content = await loadWindowAt(scope, remote, signal);
+  if (!content) {
+    reportAnchorNotFound();
+    return;
+  }
+  const timelineStore = getTimelineStore(scope.did);
+  const hasScrolledWhileLoading = timelineStore.getState().hasScrolled;
+  if (hasScrolledWhileLoading) {
+    timelineStore.setState({ remoteOffer: remote });
+    return;
+  }
+  const position = { ...remote, ...content.anchor };
+  getPositionStore(scope.did).setState({ position, isPending: false });
+  timelineStore.setState({ marker: position, remoteOffer: null, returnAnchor: null });
+  showWindow(scope, content);
+}
+
+async function applyRemotePosition(
+  scope: AccountScope,
+  remote: TimelinePosition | null,
+  signal: AbortSignal,
+): Promise<void> {
+  if (!remote) return;
+  const action = getRemoteAction(scope.did, remote);
+  if (action === 'jump') await jumpToRemotePosition(scope, remote, signal);
+  if (action === 'offer') getTimelineStore(scope.did).setState({ remoteOffer: remote });
+  getPositionStore(scope.did).setState({ lastRemoteUpdatedAt: remote.updatedAt });
+}
+
+async function sendPendingPosition(scope: AccountScope, signal: AbortSignal): Promise<void> {
+  const store = getPositionStore(scope.did);
+  const savedPosition = store.getState();
+  const position = getPositionOnServerClock(savedPosition);
+  if (!position || !savedPosition.isPending) return;
+
+  const storedPosition = await putPosition(scope.api, position, signal);
+  const isStillCurrent = store.getState().position === savedPosition.position;
+  if (isStillCurrent) store.setState({ position, isPending: false });
+  await applyRemotePosition(scope, storedPosition, signal);
+}
+
+/** Opens a window at the viewport if there is none, or if the replies setting has changed. */
+async function restoreWindow(scope: AccountScope, signal: AbortSignal): Promise<void> {
+  const timelineStore = getTimelineStore(scope.did);
+  const { timelineWindow, viewport } = timelineStore.getState();
+  if (timelineWindow?.includeReplies === getSettingsStore(scope.did).getState().unifiedReplies)
+    return;
+
+  const content = viewport && (await loadWindowAt(scope, viewport, signal));
+  if (!content) {
+    showWindow(scope, await loadTopWindow(scope, signal));
+    if (viewport) reportAnchorNotFound();
+    return;
+  }
+
+  // If the saved item is gone, the position moves to its substitute, with the same updatedAt.
+  const positionStore = getPositionStore(scope.did);
+  const { position } = positionStore.getState();
+  if (position && isSameItem(position, viewport)) {
+    positionStore.setState({ position: { ...position, ...content.anchor } });
+  }
+  showWindow(scope, content);
+}
+
+/** Reads the remote position before any write, so that this device never erases unseen progress. */
+export async function syncTimeline(scope: AccountScope, signal: AbortSignal): Promise<void> {
+  if (getSettingsStore(scope.did).getState().cloudSync) {
+    await applyRemotePosition(scope, await fetchPosition(scope.api, signal), signal);
+    await sendPendingPosition(scope, signal);
+  }
+  await restoreWindow(scope, signal);
+}
