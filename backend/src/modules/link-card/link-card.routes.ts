@@ -1,0 +1,3 @@
+import type { ApiModule } from '../../shared/api-module.js';
+
+export const linkCardModule: ApiModule = { paths: {} };
