@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
+import { find as findLinks } from 'linkifyjs';
+
+import { confirmAction } from '@/components/dialog';
+import { showToast } from '@/components/toast';
+
+import { getLinkRoute } from './getLinkRoute';
+import { parseLink, parseWebUrl } from './parseLink';
+
+function showLinkFailure(): void {
+  showToast({ icon: 'alert-circle-outline', message: "Couldn't open that link." });
+}
+
+function getSiteHost(url: URL): string {
+  return url.hostname.replace(/^www\./, '');
+}
+
+/** Returns a host that `displayText` names and that is not the host of `destination`. */
+function findMismatchedHost(displayText: string, destination: URL): string | undefined {
+  const visibleText = displayText.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  return findLinks(visibleText, 'url')
+    .flatMap(({ href }) => parseWebUrl(href) ?? [])
+    .map(getSiteHost)
+    .find((host) => host !== getSiteHost(destination));
+}
+
+async function confirmDestination(displayText: string, destination: URL): Promise<boolean> {
+  const mismatchedHost = findMismatchedHost(displayText, destination);
+  if (!mismatchedHost) return true;
+  return confirmAction({
+    title: 'This link goes somewhere else',
+    message: `It says ${mismatchedHost}, but it opens ${getSiteHost(destination)}.`,
+    confirmLabel: 'Open link',
+  });
+}
+
+/** Opens `url` in the browser, even if the app has a screen for it. */
+export async function openInBrowser(url: string): Promise<void> {
+  await openBrowserAsync(url).catch(showLinkFailure);
+}
+
+/**
+ * Opens a Bluesky link in the app and any other web link in the browser. Asks first if
+ * `displayText` names another host than the one that `url` leads to.
+ */
+export async function openLink(url: string, displayText = ''): Promise<void> {
+  const destination = parseWebUrl(url);
+  if (destination && !(await confirmDestination(displayText, destination))) return;
+
+  const link = parseLink(url);
+  if (link && link.type !== 'starterPack') router.push(getLinkRoute(link));
+  else if (destination) await openInBrowser(destination.href);
+  else showLinkFailure();
+}
