@@ -1,3 +1,13 @@
-import type { ApiModule } from '../../shared/api-module.js';
+import { Router } from 'express';
 
-export const bookmarkModule: ApiModule = { paths: {} };
+import type { ApiModule } from '../../shared/api-module.js';
+import * as bookmarkController from './bookmark.controller.js';
+import { bookmarkPaths } from './bookmark.openapi.js';
+
+const router = Router();
+
+router.get('/bookmarks', bookmarkController.listBookmarks);
+router.put('/bookmarks/:postUri', bookmarkController.createBookmark);
+router.delete('/bookmarks/:postUri', bookmarkController.deleteBookmark);
+
+export const bookmarkModule: ApiModule = { router, paths: bookmarkPaths };

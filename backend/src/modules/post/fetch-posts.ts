@@ -14,7 +14,7 @@ import type { Post } from './post.validation.js';
 const BATCH_SIZE = 25;
 const BATCH_CONCURRENCY = 4;
 
-async function fetchPostViews(
+export async function fetchPostViews(
   account: AccountContext,
   uris: AtUriString[],
 ): Promise<app.bsky.feed.defs.PostView[]> {

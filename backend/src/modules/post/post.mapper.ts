@@ -56,6 +56,7 @@ export function mapPost(
     isReplyDisabled: viewer.replyDisabled ?? false,
     isQuoteDisabled: viewer.embeddingDisabled ?? false,
     labels: labels.map((label) => label.val),
+    fetchedAt: new Date().toISOString(),
     ...content,
     embed: {
       media: isEmbedViewMissing(view) ? { type: 'unknown' } : content.embed.media,

@@ -73,6 +73,7 @@ export const postSchema = z
     isReplyDisabled: z.boolean(),
     isQuoteDisabled: z.boolean(),
     labels: z.array(z.string()),
+    fetchedAt: timestampSchema.describe('When the counts and the viewer state were read'),
   })
   .meta({ id: 'Post' });
 
