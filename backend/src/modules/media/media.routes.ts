@@ -1,3 +1,17 @@
-import type { ApiModule } from '../../shared/api-module.js';
+import { Router } from 'express';
 
-export const mediaModule: ApiModule = { paths: {} };
+import type { ApiModule } from '../../shared/api-module.js';
+import * as mediaController from './media.controller.js';
+import { mediaPaths } from './media.openapi.js';
+import { prepareUploadDirectory } from './upload-storage.js';
+
+const router = Router();
+
+router.post('/media', mediaController.uploadMedia);
+router.get('/media/jobs/:jobId', mediaController.getVideoJob);
+
+export const mediaModule: ApiModule = {
+  router,
+  paths: mediaPaths,
+  startJobs: prepareUploadDirectory,
+};
