@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useAccountScope } from '@/auth/AccountScope';
+import { useAppStateChange } from '@/hooks/useAppStateChange';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { getRealtimeConnection } from './connection';
+
+/** Leaves the first screen time to render before the socket's work begins. */
+const START_DELAY_MS = 500;
+
+/** Keeps the account's socket connected while the app is online and in the foreground. */
+export function useRealtimeConnection(): void {
+  const connection = getRealtimeConnection(useAccountScope());
+  const isOnline = useIsOnline();
+  const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
+  useAppStateChange(setIsForeground);
+
+  useEffect(() => {
+    if (!isOnline || !isForeground) return undefined;
+
+    let stopConnection: (() => void) | undefined;
+    const timer = setTimeout(() => {
+      stopConnection = connection.start();
+    }, START_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      stopConnection?.();
+    };
+  }, [connection, isOnline, isForeground]);
+}
