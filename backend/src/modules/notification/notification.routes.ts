@@ -1,3 +1,18 @@
+import { Router } from 'express';
+
+import * as notificationController from './notification.controller.js';
+import { startNotificationPolling } from './notification.jobs.js';
+import { notificationPaths } from './notification.openapi.js';
 import type { ApiModule } from '../../shared/api-module.js';
 
-export const notificationModule: ApiModule = { paths: {} };
+const router = Router();
+
+router.get('/notifications', notificationController.listNotifications);
+router.get('/notifications/unread-count', notificationController.getUnreadCount);
+router.put('/notifications/seen', notificationController.markSeen);
+
+export const notificationModule: ApiModule = {
+  router,
+  paths: notificationPaths,
+  startJobs: startNotificationPolling,
+};

@@ -1,0 +1,52 @@
+import { app } from '@bsky/sdk/lexicons';
+import { z } from 'zod';
+
+import { notificationReasonSchema } from './notification.validation.js';
+import type { NotificationReason } from './notification.validation.js';
+import { LENIENT_RESPONSE, selectValidItems } from '../../network/lenient-page.js';
+import type { Page } from '../../network/lenient-page.js';
+import type { AccountContext } from '../../shared/context.js';
+
+const { listNotifications } = app.bsky.notification;
+
+export type NotificationView = app.bsky.notification.listNotifications.Notification;
+
+const PAGE_SIZE = 50;
+
+const recordSubjectSchema = z.object({ subject: z.object({ uri: z.string() }) });
+
+export async function fetchNotificationViews(
+  account: AccountContext,
+  params: { cursor?: string; reasons?: NotificationReason[] },
+): Promise<Page<NotificationView>> {
+  const { notifications, cursor } = await account.client.call(
+    listNotifications,
+    { ...params, limit: PAGE_SIZE },
+    LENIENT_RESPONSE,
+  );
+  return { items: selectValidItems(listNotifications.notification, notifications), cursor };
+}
+
+export function getReason(view: NotificationView): NotificationReason {
+  return notificationReasonSchema.safeParse(view.reason).data ?? 'unknown';
+}
+
+export function getSubjectUri(view: NotificationView): string | undefined {
+  switch (getReason(view)) {
+    case 'like':
+    case 'repost':
+    case 'starterpack-joined':
+      return view.reasonSubject;
+    case 'like-via-repost':
+    case 'repost-via-repost':
+      // reasonSubject names the repost, not the post.
+      return recordSubjectSchema.safeParse(view.record).data?.subject.uri;
+    case 'mention':
+    case 'reply':
+    case 'quote':
+    case 'subscribed-post':
+      return view.uri;
+    default:
+      return undefined;
+  }
+}
