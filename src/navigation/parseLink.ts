@@ -27,6 +27,7 @@ const INVISIBLE_CHARACTER_PATTERN = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u206
 const DID_PATTERN = /^did:[a-z]+:[\w.:%-]*[\w.-]$/;
 const HANDLE_PATTERN = /^[a-z\d-]+(\.[a-z\d-]+)+$/;
 const IDENTIFIER_PATTERN = /^[\w.:~-]{1,512}$/;
+const SHORT_LINK_CODE_PATTERN = /^[\w-]{1,64}$/;
 const INVITE_CODE_PATTERN = /^[a-z\d]{7,10}$/i;
 
 const POST_SUBPAGES = ['liked-by', 'reposted-by', 'quotes', 'image', 'edit-history'];
@@ -122,7 +123,7 @@ function parsePath(path: string, query: URLSearchParams): BlueskyLink | undefine
     case 'intent':
       return value === 'compose' ? { type: 'compose', text: query.get('text') ?? '' } : undefined;
     case 'starter-pack-short':
-      return IDENTIFIER_PATTERN.test(value) ? { type: 'shortLink', code: value } : undefined;
+      return SHORT_LINK_CODE_PATTERN.test(value) ? { type: 'shortLink', code: value } : undefined;
     default:
       return undefined;
   }
