@@ -4,6 +4,7 @@ import { omitEmptyVariables, parseConfig } from '../src/config/config.js';
 import { stopOnSignal } from '../src/shared/shutdown.js';
 import { startServer } from '../src/start-server.js';
 import accounts from './accounts.json' with { type: 'json' };
+import { startConsolePushWebhook } from './console-push-webhook.js';
 import { loadDevState } from './dev-state.js';
 import { startFakeNetwork } from './network/fake-network.js';
 import { buildNetworkEnvironment } from './network-environment.js';
@@ -43,6 +44,7 @@ const config = parseConfig({
   ACCOUNT_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE,
   ANONYMOUS_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE,
   FAILED_SIGN_INS_PER_MINUTE: REQUESTS_PER_MINUTE,
+  ...(await startConsolePushWebhook()),
   ...environment,
   ...buildNetworkEnvironment(network.settings),
   PORT,
