@@ -38,30 +38,26 @@ export async function jumpToTop(scope: AccountScope): Promise<void> {
   showWindow(scope, content);
 }
 
-/** Returns the anchor that the list landed on, or null if it did not move. */
-async function jumpToAnchor(scope: AccountScope, target: Anchor): Promise<Anchor | null> {
-  const content = await loadWindowAt(scope, target);
-  if (!content) {
-    reportAnchorNotFound();
-    return null;
-  }
-  showWindow(scope, content);
-  return content.anchor;
-}
-
 export async function undoJumpToTop(scope: AccountScope, returnAnchor: Anchor): Promise<void> {
-  const anchor = await jumpToAnchor(scope, returnAnchor);
+  const content = await loadWindowAt(scope, returnAnchor);
   getTimelineStore(scope.did).setState({ returnAnchor: null });
+  if (!content?.anchor) return reportAnchorNotFound();
 
+  showWindow(scope, content);
   const { position } = getPositionStore(scope.did).getState();
-  if (anchor && !(position && isSameItem(position, anchor))) savePosition(scope, anchor);
+  if (!position || !isSameItem(position, content.anchor)) savePosition(scope, content.anchor);
 }
 
 export async function acceptRemoteOffer(
   scope: AccountScope,
   offer: TimelinePosition,
 ): Promise<void> {
-  const anchor = await jumpToAnchor(scope, offer);
-  getTimelineStore(scope.did).setState({ remoteOffer: null, marker: { ...offer, ...anchor } });
-  if (anchor) savePosition(scope, anchor);
+  const timelineStore = getTimelineStore(scope.did);
+  const content = await loadWindowAt(scope, offer);
+  timelineStore.setState({ remoteOffer: null });
+  if (!content?.anchor) return reportAnchorNotFound();
+
+  timelineStore.setState({ marker: { ...offer, ...content.anchor } });
+  showWindow(scope, content);
+  savePosition(scope, content.anchor);
 }
