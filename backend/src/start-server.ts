@@ -63,6 +63,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     network,
     httpServer,
     events: new EventEmitter(),
+    accountDataDeleters: apiModules.flatMap(({ deleteAccountData }) => deleteAccountData ?? []),
   };
   httpServer.on('request', buildExpressApp(app));
 

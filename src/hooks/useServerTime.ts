@@ -5,9 +5,19 @@ import { getClockStore } from '@/api/serverClock';
 
 const TICK_INTERVAL_MS = 30_000;
 
-function subscribeToTicks(onTick: () => void): () => void {
-  const timer = setInterval(onTick, TICK_INTERVAL_MS);
-  return () => clearInterval(timer);
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
+/** All subscribers share one timer, which runs only while there are any. */
+function subscribeToTicks(listener: () => void): () => void {
+  if (listeners.size === 0) {
+    timer = setInterval(() => listeners.forEach((notify) => notify()), TICK_INTERVAL_MS);
+  }
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) clearInterval(timer);
+  };
 }
 
 function getTickTime(): number {

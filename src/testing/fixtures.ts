@@ -16,6 +16,7 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
     segments: [{ type: 'text', text }],
     langs: ['en'],
     createdAt: new Date(FEED_TOP_TIME_MS).toISOString(),
+    fetchedAt: new Date(FEED_TOP_TIME_MS).toISOString(),
     embedType: 'none',
     embed: {},
     likeCount: 0,

@@ -20,6 +20,8 @@ export interface AppContext {
   network: Network;
   httpServer: Server;
   events: EventEmitter<AppEvents>;
+  /** The `deleteAccountData` function of every module. */
+  accountDataDeleters: ((accountDid: string, app: AppContext) => Promise<void>)[];
 }
 
 /** One signed-in session. Service functions take it as their first parameter. */
