@@ -1,3 +1,11 @@
-import type { ApiModule } from '../../shared/api-module.js';
+import { Router } from 'express';
 
-export const linkCardModule: ApiModule = { paths: {} };
+import type { ApiModule } from '../../shared/api-module.js';
+import * as linkCardController from './link-card.controller.js';
+import { linkCardPaths } from './link-card.openapi.js';
+
+const router = Router();
+
+router.get('/link-card', linkCardController.getLinkCard);
+
+export const linkCardModule: ApiModule = { router, paths: linkCardPaths };

@@ -30,9 +30,9 @@ const JPEG_ATTEMPTS = [
 const compressionQueue = new PQueue({ concurrency: 2 });
 
 /** A file path, or the bytes of a file. */
-export type ImageSource = string | Uint8Array;
+type ImageSource = string | Uint8Array;
 
-interface CompressedImage {
+export interface CompressedImage {
   bytes: Buffer;
   mimeType: `image/${string}`;
   size: MediaSize;

@@ -3,7 +3,6 @@ import { fileTypeFromFile } from 'file-type';
 import type { AccountContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
 import { compressImage, IMAGE_MIME_TYPES, readImageMetadata } from './compress-image.js';
-import type { ImageSource } from './compress-image.js';
 import { mapMediaBlob } from './media.mapper.js';
 import type { MediaPurpose, MediaUpload, UploadedImage } from './media.validation.js';
 import type { UploadedFile } from './upload-storage.js';
@@ -23,12 +22,12 @@ async function detectMimeType(file: UploadedFile): Promise<string> {
   return mimeType;
 }
 
-export async function uploadImage(
+async function uploadImage(
   account: AccountContext,
-  source: ImageSource,
+  filePath: string,
   maxSidePx: number,
 ): Promise<UploadedImage> {
-  const { bytes, mimeType, size } = await compressImage(source, maxSidePx);
+  const { bytes, mimeType, size } = await compressImage(filePath, maxSidePx);
   const { body } = await account.client.uploadBlob(bytes, { encoding: mimeType });
   return { type: 'image', blob: mapMediaBlob(body.blob), aspectRatio: size };
 }
