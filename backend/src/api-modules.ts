@@ -22,6 +22,7 @@ import { savedFeedModule } from './modules/saved-feed/saved-feed.routes.js';
 import { searchModule } from './modules/search/search.routes.js';
 import { sessionModule } from './modules/session/session.routes.js';
 import { threadModule } from './modules/thread/thread.routes.js';
+import { pollerModule } from './poller/poller.module.js';
 import type { ApiModule } from './shared/api-module.js';
 import { socketModule } from './socket/socket.module.js';
 
@@ -51,4 +52,5 @@ export const apiModules: ApiModule[] = [
   pushModule,
   chatModule,
   socketModule,
+  pollerModule,
 ];

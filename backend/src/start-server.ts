@@ -67,6 +67,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   };
   httpServer.on('request', buildExpressApp(app));
 
+  for (const { registerHandlers } of apiModules) registerHandlers?.(app);
   const stopFunctions: StopFunction[] = [];
   for (const { startJobs } of apiModules) {
     if (startJobs) stopFunctions.push(await startJobs(app));

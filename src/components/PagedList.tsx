@@ -30,7 +30,7 @@ export function PagedList<Item>({
   const [itemCountAtEnd, setItemCountAtEnd] = useState(0);
 
   // Stays true after a page that adds no items, so that the page after it is requested too.
-  const isAtEnd = items.length <= itemCountAtEnd;
+  const isAtEnd = items.length === 0 || items.length === itemCountAtEnd;
   const shouldFetch = isAtEnd && hasNextPage && fetchStatus === 'idle' && !isError;
   useEffect(() => {
     if (shouldFetch) void fetchNextPage({ cancelRefetch: false });

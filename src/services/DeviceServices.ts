@@ -1,13 +1,30 @@
 import { createContext, use } from 'react';
+import type { ComponentType } from 'react';
 
 import type { BackendConnection } from '@/api/transport';
+import type { RichTextInputProps } from '@/components/RichTextInput';
 
+import type { DraftFiles } from './draftFiles';
+import type { IncomingShare } from './incomingShare';
+import type { MediaPicker } from './mediaPicker';
+import type { PushService } from './push';
 import type { SecureStorage } from './secureStorage';
+import type { ShareService } from './share';
+import type { Translator } from './translator';
+import type { Uploader } from './uploader';
 
 /** Everything that an entry point hands to the app. */
 export interface DeviceServices {
   backend: BackendConnection;
   secureStorage: SecureStorage;
+  mediaPicker: MediaPicker;
+  uploader: Uploader;
+  draftFiles: DraftFiles;
+  incomingShare: IncomingShare;
+  share: ShareService;
+  push: PushService;
+  translator: Translator;
+  RichTextInput: ComponentType<RichTextInputProps>;
 }
 
 export const ServicesContext = createContext<DeviceServices | null>(null);

@@ -16,6 +16,8 @@ export interface ApiModule {
   router?: Router;
   publicRouter?: Router;
   initModels?: (database: Sequelize) => void;
+  /** Registers poll tasks, socket handlers and event listeners. */
+  registerHandlers?: (app: AppContext) => void;
   /** Starts timers and pollers. The returned function runs at shutdown. */
   startJobs?: (app: AppContext) => StopFunction | Promise<StopFunction>;
   /** Deletes every row and file that the module stores for `accountDid`. */
