@@ -43,6 +43,10 @@ export async function readCachedPreferences(account: AccountContext): Promise<Pr
   }
 }
 
+export function clearCachedPreferences(did: string): void {
+  cacheByDid.delete(did);
+}
+
 /** Returns the valid entries of the type that `schema` describes. */
 export function selectPreferences<EntrySchema extends TypedObjectSchema>(
   schema: EntrySchema,

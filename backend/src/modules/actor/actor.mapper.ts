@@ -11,7 +11,7 @@ function getDisplayName({ displayName = '', handle }: ProfileView): string {
   return stripBidiControls(displayName).replace(/\s+/g, ' ').trim();
 }
 
-function mapRelationship({ viewer = {} }: ProfileView): Relationship {
+export function mapRelationship({ viewer = {} }: ProfileView): Relationship {
   return {
     isFollowing: viewer.following !== undefined,
     isFollowedBy: viewer.followedBy !== undefined,

@@ -2,6 +2,8 @@ import { app } from '@bsky/sdk/lexicons';
 
 import { readCachedPreferences, selectPreferences } from '../../network/preferences.js';
 import type { AccountContext } from '../../shared/context.js';
+import type { ProfileView } from '../moderation/actor-decision.js';
+import type { Post } from '../post/post.validation.js';
 import { findParentView, findRepost } from './feed.mapper.js';
 import type { FeedItemView } from './feed.mapper.js';
 import type { FeedItem } from './feed.validation.js';
@@ -29,13 +31,17 @@ export async function loadFollowingFilter(
   };
 }
 
-/** The rule that drops a repost because of its reposter, in Following, custom feeds and lists. */
-export function isMutedRepost(view: FeedItemView): boolean {
-  const viewer = findRepost(view)?.by.viewer;
+export function areRepostsMuted({ viewer }: ProfileView): boolean {
   return viewer?.muted === true || viewer?.mutedOnlyReposts === true;
 }
 
-function isQuotePost({ post }: FeedItem): boolean {
+/** The rule that drops a repost because of its reposter, in Following, custom feeds and lists. */
+export function isMutedRepost(view: FeedItemView): boolean {
+  const repost = findRepost(view);
+  return repost !== undefined && areRepostsMuted(repost.by);
+}
+
+function isQuotePost(post: Post): boolean {
   const recordType = post.embed.record?.type;
   return recordType === 'quote' || recordType === 'unavailable';
 }
@@ -45,15 +51,23 @@ function isReplyToViewerOrFollowed(view: FeedItemView, viewerDid: string): boole
   return parentAuthor?.did === viewerDid || parentAuthor?.viewer?.following !== undefined;
 }
 
-/** `item` is the mapped and moderated form of `view`. A reposted reply counts as a repost. */
+/** A reposted reply counts as a repost. Any other reply needs its parent. */
+export function matchesFollowingFilter(
+  { post, repostedBy, parentPost }: Pick<FeedItem, 'post' | 'repostedBy' | 'parentPost'>,
+  filter: FollowingFilter,
+): boolean {
+  if (filter.hideQuotePosts && isQuotePost(post)) return false;
+  if (repostedBy) return !filter.hideReposts;
+  if (!post.replyParentUri) return true;
+  return !filter.hideReplies && parentPost !== undefined;
+}
+
+/** `item` is the mapped and moderated form of `view`. */
 export function isShownInFollowing(
   view: FeedItemView,
   item: FeedItem,
   filter: FollowingFilter,
 ): boolean {
-  if (filter.hideQuotePosts && isQuotePost(item)) return false;
-  if (item.repostedBy) return !filter.hideReposts && !isMutedRepost(view);
-  if (!item.post.replyParentUri) return true;
-  if (filter.hideReplies || !item.parentPost) return false;
-  return isReplyToViewerOrFollowed(view, filter.viewerDid);
+  if (!matchesFollowingFilter(item, filter) || isMutedRepost(view)) return false;
+  return !item.parentPost || isReplyToViewerOrFollowed(view, filter.viewerDid);
 }

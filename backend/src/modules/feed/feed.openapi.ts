@@ -2,6 +2,7 @@ import type { ZodOpenApiPathsObject } from 'zod-openapi';
 
 import { describeOperation } from '../../shared/openapi-operation.js';
 import { feedPageSchema, feedParamsSchema, feedQuerySchema } from './feed.validation.js';
+import { recheckRequestSchema, recheckResultSchema } from './recheck.validation.js';
 
 export const feedPaths: ZodOpenApiPathsObject = {
   '/feeds/{feedKey}/items': {
@@ -11,6 +12,14 @@ export const feedPaths: ZodOpenApiPathsObject = {
       params: feedParamsSchema,
       query: feedQuerySchema,
       response: feedPageSchema,
+    }),
+  },
+  '/feeds/following/recheck': {
+    post: describeOperation({
+      operationId: 'recheckFollowingItems',
+      summary: 'Moderate items of Following again, after a change of the rules',
+      body: recheckRequestSchema,
+      response: recheckResultSchema,
     }),
   },
 };

@@ -7,5 +7,6 @@ import { feedPaths } from './feed.openapi.js';
 const router = Router();
 
 router.get('/feeds/:feedKey/items', feedController.getFeedItems);
+router.post('/feeds/following/recheck', feedController.recheckFollowingItems);
 
 export const feedModule: ApiModule = { router, paths: feedPaths };
