@@ -6,6 +6,7 @@ import { useAccountScope } from '@/auth/AccountScope';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { ListStatusRow } from '@/components/ListStatusRow';
+import { useModeratedPages } from '@/features/posts/moderation/useModeratedPages';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import type { Anchor } from './anchor';
@@ -39,7 +40,7 @@ export function TimelineList({ timelineWindow }: { timelineWindow: TimelineWindo
   const { did } = useAccountScope();
   const listRef = useRef<LegendListRef>(null);
   const { query, refreshPages } = useTimelinePages(timelineWindow);
-  const { pages } = query.data;
+  const pages = useModeratedPages(query.data.pages);
   const marker = useTimelineState((state) => state.marker);
   const rows = buildTimelineRows(pages, marker);
 
