@@ -16,7 +16,11 @@ export const ACCENT_PRESETS = {
 
 const MIN_TEXT_CONTRAST = 4.5;
 const LIGHTNESS_STEP = 0.02;
-const MAX_TINT_PERCENT = 11;
+const LIGHT_TINT_PERCENT = 10;
+const DARK_TINT_PERCENT = 13;
+/** A darkened accent looks grey without more saturation. */
+const LIGHT_TEXT_SATURATION_FACTOR = 1.15;
+const DARK_TEXT_LIGHTNESS_GAIN = 0.065;
 const ON_LIGHT_ACCENT = '#062730';
 
 const DARK_TEXT_COLORS = {
@@ -79,13 +83,23 @@ function adjustForContrast(hex: string, surfaces: string[], step: number): strin
 }
 
 /** Returns the strongest tint on which every text colour stays readable. */
-function deriveTint(base: BaseColors, accent: string): string {
+function deriveTint(base: BaseColors, accent: string, maxPercent: number): string {
   const textColors = [base.foregroundMuted, base.like, base.repost, base.danger];
-  for (let percent = MAX_TINT_PERCENT; percent > 0; percent -= 1) {
-    const tint = colord(base.background).mix(accent, percent / 100);
+  for (let percent = maxPercent; percent > 0; percent -= 1) {
+    const tint = colord(base.background).mix(accent, percent / 100, 'rgb');
     if (hasTextContrast(tint, textColors)) return tint.toHex();
   }
   return base.background;
+}
+
+function deriveAccentText(accent: string, surfaces: string[], isLightTheme: boolean): string {
+  if (!isLightTheme) {
+    const lightened = colord(accent).lighten(DARK_TEXT_LIGHTNESS_GAIN);
+    return adjustForContrast(lightened.toHex(), surfaces, LIGHTNESS_STEP);
+  }
+  const hsl = colord(accent).toHsl();
+  const saturated = colord({ ...hsl, s: hsl.s * LIGHT_TEXT_SATURATION_FACTOR });
+  return adjustForContrast(saturated.toHex(), surfaces, -LIGHTNESS_STEP);
 }
 
 function deriveOnAccent(accent: string): string {
@@ -96,15 +110,19 @@ function deriveOnAccent(accent: string): string {
 /** Derives the accent tokens from any hex colour so that all text reaches a contrast of 4.5:1. */
 export function createPalette(themeName: ThemeName, accent: string): Palette {
   const base = BASE_COLORS[themeName];
-  const accentTint = deriveTint(base, accent);
+  const isLightTheme = themeName === 'light';
+  const accentTint = deriveTint(
+    base,
+    accent,
+    isLightTheme ? LIGHT_TINT_PERCENT : DARK_TINT_PERCENT,
+  );
   const surfaces = [base.background, base.surfaceRaised, base.control, accentTint];
-  const step = themeName === 'light' ? -LIGHTNESS_STEP : LIGHTNESS_STEP;
 
   return {
     ...base,
     accent,
     accentTint,
-    accentText: adjustForContrast(accent, surfaces, step),
+    accentText: deriveAccentText(accent, surfaces, isLightTheme),
     onAccent: deriveOnAccent(accent),
   };
 }
