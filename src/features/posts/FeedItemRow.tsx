@@ -1,28 +1,35 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { FeedItem } from '@/api/generated/types.gen';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import type { FeedItem, Post } from '@/api/generated/types.gen';
 
+import { NO_PLAYING_POSTS, PlayingPostsContext } from './embeds/videoVisibility';
 import { PostCard } from './PostCard';
+import { useDeletedPostUris } from './state/deletedPosts';
+
+function ReplyParent({ post }: { post: Post }): ReactNode {
+  if (useDeletedPostUris().has(post.uri)) return null;
+
+  // The parent often has a row of its own nearby, and only that copy plays its video.
+  return (
+    <PlayingPostsContext value={NO_PLAYING_POSTS}>
+      <PostCard post={post} variant="parent" />
+    </PlayingPostsContext>
+  );
+}
 
 export function FeedItemRow({ item }: { item: FeedItem }): ReactNode {
+  const { post, parentPost, repostedBy, isPinned } = item;
+
   return (
     <View className="border-b border-border">
-      {item.repostedBy && (
-        <View accessible className="-mb-1 flex-row items-center gap-1 px-4 pt-3">
-          <Icon name="repeat" size={17} tone="muted" />
-          <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
-            {item.repostedBy.displayName}
-          </Text>
-          <Text variant="caption" tone="muted">
-            reposted
-          </Text>
-        </View>
-      )}
-      {item.parentPost && <PostCard post={item.parentPost} variant="parent" />}
-      <PostCard post={item.post} />
+      {parentPost && <ReplyParent post={parentPost} />}
+      <PostCard
+        post={post}
+        reposter={repostedBy}
+        isPinned={isPinned}
+        contextLabel={parentPost && `Reply to ${parentPost.author.displayName}`}
+      />
     </View>
   );
 }

@@ -1,44 +1,92 @@
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Post } from '@/api/generated/types.gen';
 import { Icon } from '@/components/Icon';
-import type { IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import type { Tone } from '@/components/tone';
-import { formatCompactCount } from '@/utils/formatCount';
+import { Pressable } from '@/components/Pressable';
 
-function PostCount({
-  icon,
-  count,
-  tone = 'muted',
-}: {
-  icon: IconName;
-  count: number;
-  tone?: Tone;
-}): ReactNode {
-  return (
-    <View className="min-h-11 min-w-11 flex-row items-center gap-1.5 pr-5">
-      <Icon name={icon} tone={tone} />
-      {count > 0 && (
-        <Text variant="small" weight="bold" tone={tone}>
-          {formatCompactCount(count)}
-        </Text>
-      )}
-    </View>
-  );
+import { openReplyComposer } from './actions/openComposer';
+import { showRepostMenu, showShareMenu } from './actions/postMenus';
+import { toggleEngagement, toggleSave } from './actions/toggleActions';
+import { usePostContext } from './actions/usePostContext';
+import { AnimatedLikeIcon } from './AnimatedLikeIcon';
+import { CountButton } from './CountButton';
+import type { PostEngagement } from './state/toggles';
+
+const ICON_BUTTON_CLASS = 'h-11 w-11 items-center justify-center';
+
+interface PostActionBarProps {
+  post: Post;
+  engagement: PostEngagement;
 }
 
-export function PostActionBar({ post }: { post: Post }): ReactNode {
+export function PostActionBar({ post, engagement }: PostActionBarProps): ReactNode {
+  const context = usePostContext();
+  const { scope } = context;
+  const { isLiked, isReposted, isSaved, likeCount, repostCount } = engagement;
+  const likeTone = isLiked ? 'like' : 'muted';
+  const repostTone = isReposted ? 'repost' : 'muted';
+  // Only the row that was pressed mounts an animated view.
+  const [pressedLikeUri, setPressedLikeUri] = useState<string>();
+
+  function handleLikePress(): void {
+    setPressedLikeUri(post.uri);
+    void toggleEngagement(scope, post, 'like');
+  }
+
   return (
-    <View className="flex-row">
-      <PostCount
-        icon={post.viewerLike ? 'heart' : 'heart-outline'}
-        tone={post.viewerLike ? 'like' : 'muted'}
-        count={post.likeCount}
-      />
-      <PostCount icon="chatbubble-outline" count={post.replyCount} />
-      <PostCount icon="repeat" count={post.repostCount} />
+    <View className="flex-row flex-wrap">
+      <CountButton
+        label={isLiked ? 'Unlike' : 'Like'}
+        count={likeCount}
+        tone={likeTone}
+        onPress={handleLikePress}
+      >
+        {isLiked && pressedLikeUri === post.uri ? (
+          <AnimatedLikeIcon />
+        ) : (
+          <Icon name={isLiked ? 'heart' : 'heart-outline'} tone={likeTone} />
+        )}
+      </CountButton>
+      <CountButton
+        label="Reply"
+        count={post.replyCount}
+        tone="muted"
+        onPress={() => openReplyComposer(scope, post)}
+      >
+        <Icon name="chatbubble-outline" size={21} tone="muted" />
+        {post.isReplyDisabled && <Icon name="lock-closed" size={11} tone="muted" />}
+      </CountButton>
+      <CountButton
+        label={isReposted ? 'Reposted' : 'Repost'}
+        count={repostCount}
+        tone={repostTone}
+        onPress={() => showRepostMenu(scope, post)}
+      >
+        <Icon name="repeat" tone={repostTone} />
+        {isReposted && <Icon name="checkmark-circle" size={12} tone="repost" />}
+      </CountButton>
+      <View className="-mr-3 grow-[5] flex-row justify-end">
+        <Pressable
+          aria-label={isSaved ? 'Remove from saved' : 'Save'}
+          onPress={() => void toggleSave(scope, post)}
+          className={ICON_BUTTON_CLASS}
+        >
+          <Icon
+            name={isSaved ? 'bookmark' : 'bookmark-outline'}
+            size={21}
+            tone={isSaved ? 'accent' : 'muted'}
+          />
+        </Pressable>
+        <Pressable
+          aria-label="Share"
+          onPress={() => showShareMenu(context, post)}
+          className={ICON_BUTTON_CLASS}
+        >
+          <Icon name="paper-plane-outline" size={21} tone="muted" />
+        </Pressable>
+      </View>
     </View>
   );
 }

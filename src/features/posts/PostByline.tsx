@@ -1,48 +1,49 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { PostContent } from '@/api/generated/types.gen';
+import type { Actor } from '@/api/generated/types.gen';
 import { Text } from '@/components/Text';
-import { useServerTime } from '@/hooks/useServerTime';
-import { formatAge } from '@/utils/formatTime';
 
 interface PostBylineProps {
-  post: PostContent;
-  layout?: 'stacked' | 'inline';
+  author: Actor;
+  /** Follows the handle, such as the post's age. */
+  detail: string | undefined;
+  layout: 'stacked' | 'inline';
+  nameVariant?: 'body' | 'small';
 }
 
-/** Name, handle and age are separate texts, so a right-to-left name cannot reorder the others. */
-export function PostByline({ post, layout = 'stacked' }: PostBylineProps): ReactNode {
-  const age = formatAge(post.createdAt, useServerTime());
+/** Name, handle and detail are separate texts, so a right-to-left name cannot reorder the others. */
+export function PostByline({ author, detail, layout, nameVariant }: PostBylineProps): ReactNode {
+  const isInline = layout === 'inline';
+  const name = (
+    <Text variant={nameVariant} weight="extrabold" numberOfLines={1} className="shrink">
+      {author.displayName}
+    </Text>
+  );
+  const handleAndDetail = (
+    <>
+      <Text
+        variant="caption"
+        weight="medium"
+        tone="muted"
+        numberOfLines={1}
+        // Beside the name, the handle is truncated first.
+        className={isInline ? 'ml-1.5 shrink-[10000]' : 'shrink'}
+      >
+        {`@${author.handle}`}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="caption" weight="medium" tone="muted" className="shrink-0">
+          {` · ${detail}`}
+        </Text>
+      )}
+    </>
+  );
 
   return (
-    <View
-      className={
-        layout === 'inline' ? 'flex-1 flex-row items-center gap-1.5' : 'flex-1 items-start'
-      }
-    >
-      <Text
-        weight="extrabold"
-        numberOfLines={1}
-        className={layout === 'inline' ? 'max-w-[65%]' : ''}
-      >
-        {post.author.displayName}
-      </Text>
-      <View className="max-w-full shrink flex-row">
-        <Text
-          variant="caption"
-          weight="medium"
-          tone="muted"
-          numberOfLines={1}
-          className="shrink"
-        >{`@${post.author.handle}`}</Text>
-        <Text
-          variant="caption"
-          weight="medium"
-          tone="muted"
-          className="shrink-0"
-        >{` · ${age}`}</Text>
-      </View>
+    <View className={isInline ? 'shrink flex-row items-center' : 'shrink items-start'}>
+      {name}
+      {isInline ? handleAndDetail : <View className="max-w-full flex-row">{handleAndDetail}</View>}
     </View>
   );
 }

@@ -3,33 +3,57 @@ import { View } from 'react-native';
 
 import type { PostImage } from '@/api/generated/types.gen';
 import { Image } from '@/components/Image';
+import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
-import { useSetting } from '@/hooks/useSetting';
 
-const DEFAULT_ASPECT_RATIO = 1.6;
-/** A single image is at most 1.5 times as tall as it is wide. */
-const MIN_ASPECT_RATIO = 1 / 1.5;
+import { openImageViewer } from '../openMediaViewer';
+import { MediaBadge } from './MediaBadge';
 
-export function ImageGrid({ images }: { images: PostImage[] }): ReactNode {
-  const isFullSize = useSetting('fullSizeImages');
-  const fullSizeRatio = Math.max(images[0]?.aspectRatio ?? DEFAULT_ASPECT_RATIO, MIN_ASPECT_RATIO);
-  const singleRatio = isFullSize ? fullSizeRatio : 1;
+const MAX_TILE_COUNT = 4;
+
+/** Returns the indexes of the images in each column. */
+function getColumns(imageCount: number): number[][] {
+  if (imageCount === 2) return [[0], [1]];
+  if (imageCount === 3) return [[0], [1, 2]];
+  return [
+    [0, 2],
+    [1, 3],
+  ];
+}
+
+function ImageTile({ images, index }: { images: PostImage[]; index: number }): ReactNode {
+  const image = images[index];
+  if (!image) return null;
+  const overflowCount = index === MAX_TILE_COUNT - 1 ? images.length - MAX_TILE_COUNT : 0;
 
   return (
-    <View
-      className="flex-row gap-0.5 overflow-hidden rounded-card"
-      style={{ aspectRatio: images.length === 1 ? singleRatio : 2 }}
+    <Pressable
+      aria-label={`View image ${index + 1} of ${images.length}`}
+      onPress={() => openImageViewer(images, index)}
+      className="flex-1 bg-control"
     >
-      {images.slice(0, 4).map((image, index) => (
-        <View key={index} className="flex-1 items-start justify-end bg-control p-2">
-          <Image uri={image.thumbnailUrl} alt={image.alt} />
-          {image.alt !== '' && (
-            <View className="rounded-lg bg-scrim px-2 py-0.5">
-              <Text variant="badge" tone="onMedia">
-                ALT
-              </Text>
-            </View>
-          )}
+      <Image uri={image.thumbnailUrl} alt={image.alt} />
+      {overflowCount > 0 && (
+        <View className="flex-1 items-center justify-center bg-black/50">
+          <Text variant="title" tone="onMedia">{`+${overflowCount}`}</Text>
+        </View>
+      )}
+      {overflowCount === 0 && image.alt !== '' && <MediaBadge label="ALT" />}
+    </Pressable>
+  );
+}
+
+/** Fills its parent with up to four tiles. The last one counts the rest of a gallery. */
+export function ImageGrid({ images }: { images: PostImage[] }): ReactNode {
+  if (images.length === 1) return <ImageTile images={images} index={0} />;
+
+  return (
+    <View className="flex-1 flex-row gap-0.5">
+      {getColumns(images.length).map((indexes, columnIndex) => (
+        <View key={columnIndex} className="flex-1 gap-0.5">
+          {indexes.map((index) => (
+            <ImageTile key={index} images={images} index={index} />
+          ))}
         </View>
       ))}
     </View>

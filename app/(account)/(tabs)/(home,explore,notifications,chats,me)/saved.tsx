@@ -1,0 +1,1 @@
+export { SavedPostsScreen as default } from '@/features/saved/SavedPostsScreen';

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Actor } from '@/api/generated/types.gen';
+import { useAccountScope } from '@/auth/AccountScope';
+import { Icon } from '@/components/Icon';
+import { Pressable } from '@/components/Pressable';
+import { Text } from '@/components/Text';
+
+import { openProfile } from './actions/openProfile';
+
+export function RepostMark({ reposter }: { reposter: Actor }): ReactNode {
+  const { did } = useAccountScope();
+
+  return (
+    <Pressable
+      role="link"
+      onPress={() => openProfile(reposter.did)}
+      className="-mt-2.5 max-w-full flex-row items-center gap-1 self-start pb-1.5 pt-3"
+    >
+      <Icon name="repeat" size={17} tone="muted" />
+      <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+        {reposter.did === did ? 'You' : reposter.displayName}
+      </Text>
+      <Text variant="caption" tone="muted" className="shrink-0">
+        reposted
+      </Text>
+    </Pressable>
+  );
+}
+
+export function PinnedMark(): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1 pb-1.5 pt-0.5">
+      <Icon name="pin" size={15} tone="muted" />
+      <Text variant="caption" tone="muted">
+        Pinned
+      </Text>
+    </View>
+  );
+}
