@@ -26,6 +26,7 @@ import { pollerModule } from './poller/poller.module.js';
 import type { ApiModule } from './shared/api-module.js';
 import { socketModule } from './socket/socket.module.js';
 
+/** Account data is deleted in this order. Sessions go first, so that nothing writes it back. */
 export const apiModules: ApiModule[] = [
   healthModule,
   sessionModule,

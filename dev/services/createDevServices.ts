@@ -3,24 +3,33 @@ import { Platform } from 'react-native';
 import { RichTextInput } from '@/components/RichTextInput';
 import type { DeviceServices } from '@/services/DeviceServices';
 import { draftFiles } from '@/services/draftFiles';
+import { fileSystem } from '@/services/fileSystem';
 import { incomingShare } from '@/services/incomingShare';
 import { mediaPicker } from '@/services/mediaPicker';
 import { secureStorage } from '@/services/secureStorage';
 import { shareService } from '@/services/share';
 import { uploader } from '@/services/uploader';
+import { zipArchiver } from '@/services/zipArchiver';
 
 import { browserDraftFiles } from './browserDraftFiles';
+import { browserFileSystem } from './browserFileSystem';
 import { browserMediaPicker } from './browserMediaPicker';
 import { BrowserRichTextInput } from './BrowserRichTextInput';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserShareService } from './browserShareService';
 import { browserUploader } from './browserUploader';
+import { browserZipArchiver } from './browserZipArchiver';
+import { consoleCrashReporter } from './consoleCrashReporter';
 import { createFakeIncomingShare } from './fakeIncomingShare';
+import { fakePurchases } from './fakePurchases';
 import { createFakePushService } from './fakePushService';
 import { fakeTranslator } from './fakeTranslator';
 import { getDevApiUrl } from './getDevApiUrl';
 
-type PlatformServices = Omit<DeviceServices, 'backend' | 'push' | 'translator'>;
+type PlatformServices = Omit<
+  DeviceServices,
+  'backend' | 'push' | 'purchases' | 'crashReporter' | 'translator'
+>;
 
 function createPhoneServices(): PlatformServices {
   return {
@@ -30,6 +39,8 @@ function createPhoneServices(): PlatformServices {
     draftFiles,
     incomingShare,
     share: shareService,
+    fileSystem,
+    zipArchiver,
     RichTextInput,
   };
 }
@@ -42,6 +53,8 @@ function createBrowserServices(): PlatformServices {
     draftFiles: browserDraftFiles,
     incomingShare: createFakeIncomingShare(),
     share: browserShareService,
+    fileSystem: browserFileSystem,
+    zipArchiver: browserZipArchiver,
     RichTextInput: BrowserRichTextInput,
   };
 }
@@ -51,6 +64,8 @@ export function createDevServices(): DeviceServices {
     ...(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices()),
     backend: { baseUrl: getDevApiUrl(), fetch },
     push: createFakePushService(),
+    purchases: fakePurchases,
+    crashReporter: consoleCrashReporter,
     translator: fakeTranslator,
   };
 }

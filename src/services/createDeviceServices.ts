@@ -1,17 +1,23 @@
 import { RichTextInput } from '@/components/RichTextInput';
 import { getApiUrl } from '@/config/environment';
 
+import { startCrashReporter } from './crashReporter';
 import type { DeviceServices } from './DeviceServices';
 import { draftFiles } from './draftFiles';
+import { fileSystem } from './fileSystem';
 import { incomingShare } from './incomingShare';
 import { mediaPicker } from './mediaPicker';
+import { purchases } from './purchases';
 import { pushService } from './push';
 import { secureStorage } from './secureStorage';
 import { shareService } from './share';
 import { translator } from './translator';
 import { uploader } from './uploader';
+import { zipArchiver } from './zipArchiver';
 
 export function createDeviceServices(): DeviceServices {
+  const crashReporter = startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY);
+
   return {
     backend: { baseUrl: getApiUrl(), fetch },
     secureStorage,
@@ -20,7 +26,11 @@ export function createDeviceServices(): DeviceServices {
     draftFiles,
     incomingShare,
     share: shareService,
+    fileSystem,
+    zipArchiver,
     push: pushService,
+    purchases,
+    crashReporter,
     translator,
     RichTextInput,
   };

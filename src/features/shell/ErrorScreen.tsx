@@ -5,10 +5,13 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { useServices } from '@/services/DeviceServices';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 /** Replaces the whole app after a render error, so it brings its own theme. */
-export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { crashReporter } = useServices();
+  useEffect(() => crashReporter.reportError(error), [crashReporter, error]);
   useEffect(() => SplashScreen.hide(), []);
 
   return (

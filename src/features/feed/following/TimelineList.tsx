@@ -2,11 +2,14 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 
+import type { Post } from '@/api/generated/types.gen';
 import { useAccountScope } from '@/auth/AccountScope';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { ListStatusRow } from '@/components/ListStatusRow';
+import { PlayingPostsContext, useVideoVisibility } from '@/features/posts/embeds/videoVisibility';
 import { useModeratedPages } from '@/features/posts/moderation/useModeratedPages';
+import { useDeletedPostUris } from '@/features/posts/state/deletedPosts';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import type { Anchor } from './anchor';
@@ -36,13 +39,18 @@ function getRowType(row: TimelineRow): string {
   return row.type === 'item' ? row.item.post.embedType : row.type;
 }
 
+function getRowPost(row: TimelineRow): Post | undefined {
+  return isItemRow(row) ? row.item.post : undefined;
+}
+
 export function TimelineList({ timelineWindow }: { timelineWindow: TimelineWindow }): ReactNode {
   const { did } = useAccountScope();
   const listRef = useRef<LegendListRef>(null);
   const { query, refreshPages } = useTimelinePages(timelineWindow);
   const pages = useModeratedPages(query.data.pages);
   const marker = useTimelineState((state) => state.marker);
-  const rows = buildTimelineRows(pages, marker);
+  const rows = buildTimelineRows(pages, marker, useDeletedPostUris());
+  const { playingPostUris, viewabilityProps } = useVideoVisibility(getRowPost);
 
   const [initialScroll] = useState(() =>
     getInitialScroll(rows, getTimelineStore(did).getState().viewport),
@@ -52,7 +60,7 @@ export function TimelineList({ timelineWindow }: { timelineWindow: TimelineWindo
   useEdgePaging(query, rows);
 
   return (
-    <>
+    <PlayingPostsContext value={playingPostUris}>
       <List
         ref={listRef}
         items={rows}
@@ -83,6 +91,7 @@ export function TimelineList({ timelineWindow }: { timelineWindow: TimelineWindo
           ) : null
         }
         {...listProps}
+        {...viewabilityProps}
         {...refreshProps}
       />
       <NewPostsPill
@@ -90,6 +99,6 @@ export function TimelineList({ timelineWindow }: { timelineWindow: TimelineWindo
         newerItemCount={pages[0]?.newerItemCount ?? 0}
         onBeforeJump={flushPosition}
       />
-    </>
+    </PlayingPostsContext>
   );
 }

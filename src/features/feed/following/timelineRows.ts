@@ -23,12 +23,14 @@ export function isItemRow(row: TimelineRow): row is ItemRow {
 export function buildTimelineRows(
   pages: FeedPage[],
   marker: TimelinePosition | null,
+  deletedPostUris: ReadonlySet<string>,
 ): TimelineRow[] {
   const rows: TimelineRow[] = pages[0]?.isTop ? [] : [{ type: 'newerStatus', key: 'newerStatus' }];
   let itemIndex = 0;
 
   for (const page of pages) {
     for (const item of page.items) {
+      if (deletedPostUris.has(item.post.uri)) continue;
       if (marker && matchesAnchor(item, marker))
         rows.push({ type: 'marker', key: 'marker', position: marker });
       rows.push({ type: 'item', key: item.itemKey, item, itemIndex });

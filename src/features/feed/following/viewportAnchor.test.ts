@@ -8,7 +8,7 @@ const items = [0, 1, 2].map((index) => buildFeedItem(index));
 
 function buildGeometry(scroll: number, rowHeightPx: number) {
   return {
-    data: buildTimelineRows([buildFeedPage(items)], null),
+    data: buildTimelineRows([buildFeedPage(items)], null, new Set()),
     start: Math.floor(scroll / rowHeightPx),
     scroll,
     scrollLength: 600,
