@@ -6,6 +6,7 @@ import { draftFiles } from '@/services/draftFiles';
 import { fileSystem } from '@/services/fileSystem';
 import { incomingShare } from '@/services/incomingShare';
 import { mediaPicker } from '@/services/mediaPicker';
+import { loadScreenReaderFocusView } from '@/services/screenReaderFocus';
 import { secureStorage } from '@/services/secureStorage';
 import { shareService } from '@/services/share';
 import { uploader } from '@/services/uploader';
@@ -15,6 +16,7 @@ import { browserDraftFiles } from './browserDraftFiles';
 import { browserFileSystem } from './browserFileSystem';
 import { browserMediaPicker } from './browserMediaPicker';
 import { BrowserRichTextInput } from './BrowserRichTextInput';
+import { BrowserScreenReaderFocusView } from './BrowserScreenReaderFocusView';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserShareService } from './browserShareService';
 import { browserUploader } from './browserUploader';
@@ -42,6 +44,7 @@ function createPhoneServices(): PlatformServices {
     fileSystem,
     zipArchiver,
     RichTextInput,
+    ScreenReaderFocusView: loadScreenReaderFocusView(),
   };
 }
 
@@ -56,6 +59,7 @@ function createBrowserServices(): PlatformServices {
     fileSystem: browserFileSystem,
     zipArchiver: browserZipArchiver,
     RichTextInput: BrowserRichTextInput,
+    ScreenReaderFocusView: BrowserScreenReaderFocusView,
   };
 }
 

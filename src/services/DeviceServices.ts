@@ -11,6 +11,7 @@ import type { IncomingShare } from './incomingShare';
 import type { MediaPicker } from './mediaPicker';
 import type { Purchases } from './purchases';
 import type { PushService } from './push';
+import type { ScreenReaderFocusViewProps } from './screenReaderFocus';
 import type { SecureStorage } from './secureStorage';
 import type { ShareService } from './share';
 import type { Translator } from './translator';
@@ -33,6 +34,7 @@ export interface DeviceServices {
   crashReporter: CrashReporter;
   translator: Translator;
   RichTextInput: ComponentType<RichTextInputProps>;
+  ScreenReaderFocusView: ComponentType<ScreenReaderFocusViewProps>;
 }
 
 export const ServicesContext = createContext<DeviceServices | null>(null);

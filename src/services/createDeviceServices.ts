@@ -9,6 +9,7 @@ import { incomingShare } from './incomingShare';
 import { mediaPicker } from './mediaPicker';
 import { purchases } from './purchases';
 import { pushService } from './push';
+import { loadScreenReaderFocusView } from './screenReaderFocus';
 import { secureStorage } from './secureStorage';
 import { shareService } from './share';
 import { translator } from './translator';
@@ -33,5 +34,6 @@ export function createDeviceServices(): DeviceServices {
     crashReporter,
     translator,
     RichTextInput,
+    ScreenReaderFocusView: loadScreenReaderFocusView(),
   };
 }
