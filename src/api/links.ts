@@ -1,35 +1,46 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+
 import { formatRecordUri } from '@/navigation/formatLink';
 import { parseLink } from '@/navigation/parseLink';
 import type { BlueskyLink } from '@/navigation/parseLink';
-import { isDid } from '@/utils/isDid';
 
 import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
 import { zResolvedHandle, zResolvedShortLink } from './generated/zod.gen';
 
-async function resolveShortLink(api: ApiClient, code: string): Promise<BlueskyLink> {
-  const path = `/short-links/${encodeURIComponent(code)}`;
-  const link = parseLink((await api.request({ path, schema: zResolvedShortLink })).url);
-  if (!link || link.type === 'shortLink') {
+/** Returns the target of a short link, and any other link unchanged. */
+async function resolveLinkTarget(api: ApiClient, link: BlueskyLink): Promise<BlueskyLink> {
+  if (link.type !== 'shortLink') return link;
+
+  const path = `/short-links/${encodeURIComponent(link.code)}`;
+  const target = parseLink((await api.request({ path, schema: zResolvedShortLink })).url);
+  if (!target || target.type === 'shortLink') {
     throw new ApiError('NOT_FOUND', 'The target of the short link is not a known Bluesky page');
   }
-  return link;
+  return target;
 }
 
-/** Replaces a short link with its target, and the handle in a link to a record with its DID. */
-export async function resolveLink(api: ApiClient, link: BlueskyLink): Promise<BlueskyLink> {
-  const target = link.type === 'shortLink' ? await resolveShortLink(api, link.code) : link;
-  if (!('recordKey' in target) || isDid(target.actor)) return target;
+export function getLinkTargetQueryOptions(
+  api: ApiClient,
+  link: BlueskyLink,
+): UseQueryOptions<BlueskyLink> {
+  return {
+    queryKey: ['linkTarget', link],
+    queryFn: () => resolveLinkTarget(api, link),
+    staleTime: Infinity,
+  };
+}
 
-  const path = `/handles/${encodeURIComponent(target.actor)}`;
-  const { did } = await api.request({ path, schema: zResolvedHandle });
-  return { ...target, actor: did };
+async function resolveDid(api: ApiClient, actor: string): Promise<string> {
+  if (actor.startsWith('did:')) return actor;
+  const path = `/handles/${encodeURIComponent(actor)}`;
+  return (await api.request({ path, schema: zResolvedHandle })).did;
 }
 
 /** Returns the URI of the post that `url` leads to, or undefined if it leads to anything else. */
 export async function resolvePostUri(api: ApiClient, url: string): Promise<string | undefined> {
   const link = parseLink(url);
-  if (link?.type !== 'post' && link?.type !== 'shortLink') return undefined;
-  const target = await resolveLink(api, link);
-  return target.type === 'post' ? formatRecordUri(target) : undefined;
+  const target = link && (await resolveLinkTarget(api, link));
+  if (target?.type !== 'post') return undefined;
+  return formatRecordUri({ ...target, actor: await resolveDid(api, target.actor) });
 }

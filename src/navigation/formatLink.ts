@@ -1,3 +1,6 @@
+import { BLUESKY_WEB_URL } from '@/config/urls';
+
+import { APP_PROTOCOL } from './parseLink';
 import type { BlueskyLink, RecordLink } from './parseLink';
 
 const COLLECTIONS: Record<RecordLink['type'], string> = {
@@ -17,7 +20,7 @@ function formatQuery(name: string, value: string | undefined): string {
 }
 
 /** Returns the path and query of `link`, which are the same on `bsky.app` and in the app. */
-export function formatLinkPath(link: BlueskyLink): string {
+function formatLinkPath(link: BlueskyLink): string {
   switch (link.type) {
     case 'profile':
       return joinPath('profile', link.actor);
@@ -41,6 +44,14 @@ export function formatLinkPath(link: BlueskyLink): string {
     case 'shortLink':
       return joinPath('starter-pack-short', link.code);
   }
+}
+
+export function formatWebUrl(link: BlueskyLink): string {
+  return `${BLUESKY_WEB_URL}${formatLinkPath(link)}`;
+}
+
+export function formatAppUrl(link: BlueskyLink): string {
+  return `${APP_PROTOCOL}/${formatLinkPath(link)}`;
 }
 
 export function formatRecordUri({ type, actor, recordKey }: RecordLink): string {

@@ -1,8 +1,6 @@
 import type { Href } from 'expo-router';
 
-import { isDid } from '@/utils/isDid';
-
-import { formatLinkPath, formatRecordUri } from './formatLink';
+import { formatRecordUri, formatWebUrl } from './formatLink';
 import type { BlueskyLink } from './parseLink';
 import {
   getComposerRoute,
@@ -15,19 +13,16 @@ import {
   getThreadRoute,
 } from './routes';
 
-/**
- * A link whose screen is not known without a request keeps its web path. The catch-all route
- * receives that path and resolves the link.
- */
+/** A link whose screen is unknown without a request, or is on the web, leads to `/link`. */
 export function getLinkRoute(link: BlueskyLink): Href {
   switch (link.type) {
     case 'profile':
       return getProfileRoute(link.actor);
     case 'post':
-      return isDid(link.actor) ? getThreadRoute(formatRecordUri(link)) : formatLinkPath(link);
+      return getThreadRoute(formatRecordUri(link));
     case 'feed':
     case 'list':
-      return isDid(link.actor) ? getFeedRoute(formatRecordUri(link)) : formatLinkPath(link);
+      return getFeedRoute(formatRecordUri(link));
     case 'hashtag':
       return getHashtagRoute(link.tag, link.author);
     case 'search':
@@ -40,6 +35,6 @@ export function getLinkRoute(link: BlueskyLink): Href {
       return getComposerRoute({ text: link.text });
     case 'starterPack':
     case 'shortLink':
-      return formatLinkPath(link);
+      return { pathname: '/link', params: { url: formatWebUrl(link) } };
   }
 }

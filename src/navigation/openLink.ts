@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { openBrowserAsync } from 'expo-web-browser';
+import { getCustomTabsSupportingBrowsersAsync, openBrowserAsync } from 'expo-web-browser';
 import { find as findLinks } from 'linkifyjs';
+import { Platform } from 'react-native';
 
 import { confirmAction } from '@/components/dialog';
 import { showToast } from '@/components/toast';
@@ -35,9 +36,19 @@ async function confirmDestination(displayText: string, destination: URL): Promis
   });
 }
 
+/** Without a named browser, Android can hand a `bsky.app` link back to this app. */
+async function findBrowserPackage(): Promise<string | undefined> {
+  if (Platform.OS !== 'android') return undefined;
+  return (await getCustomTabsSupportingBrowsersAsync()).preferredBrowserPackage;
+}
+
 /** Opens `url` in the browser, even if the app has a screen for it. */
 export async function openInBrowser(url: string): Promise<void> {
-  await openBrowserAsync(url).catch(showLinkFailure);
+  try {
+    await openBrowserAsync(url, { browserPackage: await findBrowserPackage() });
+  } catch {
+    showLinkFailure();
+  }
 }
 
 /**

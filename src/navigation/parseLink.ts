@@ -1,4 +1,4 @@
-// The browser extension bundles this file, so it imports nothing.
+// The browser extension bundles this file, so it must not import React Native or Expo.
 
 /** `actor` is a handle or a DID. */
 export interface RecordLink {
@@ -17,7 +17,7 @@ export type BlueskyLink =
   | { type: 'compose'; text: string }
   | { type: 'shortLink'; code: string };
 
-const APP_PROTOCOL = 'dogear:';
+export const APP_PROTOCOL = 'dogear:';
 const WEB_HOSTS = ['bsky.app', 'www.bsky.app'];
 const SHORT_LINK_HOST = 'go.bsky.app';
 
@@ -26,7 +26,9 @@ const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
 const INVISIBLE_CHARACTER_PATTERN = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 const DID_PATTERN = /^did:[a-z]+:[\w.:%-]*[\w.-]$/;
 const HANDLE_PATTERN = /^[a-z\d-]+(\.[a-z\d-]+)+$/;
-const IDENTIFIER_PATTERN = /^[\w.:~-]{1,512}$/;
+const RECORD_KEY_PATTERN = /^[\w.:~-]{1,512}$/;
+/** The digit tells an id from a page such as `/messages/inbox`. */
+const CONVO_ID_PATTERN = /^(?=.*\d)[\w-]+$/;
 const SHORT_LINK_CODE_PATTERN = /^[\w-]{1,64}$/;
 const INVITE_CODE_PATTERN = /^[a-z\d]{7,10}$/i;
 
@@ -83,7 +85,7 @@ function parseRecordPath(
   const actor = parseActor(actorSegment);
   const isKnownPage =
     subpath.length === 0 || (type === 'post' && POST_SUBPAGES.includes(subpath.join('/')));
-  if (!actor || !IDENTIFIER_PATTERN.test(recordKey) || !isKnownPage) return undefined;
+  if (!actor || !RECORD_KEY_PATTERN.test(recordKey) || !isKnownPage) return undefined;
   return { type, actor, recordKey };
 }
 
@@ -119,7 +121,7 @@ function parsePath(path: string, query: URLSearchParams): BlueskyLink | undefine
     case 'chat':
       return INVITE_CODE_PATTERN.test(value) ? { type: 'invite', code: value } : undefined;
     case 'messages':
-      return IDENTIFIER_PATTERN.test(value) ? { type: 'conversation', convoId: value } : undefined;
+      return CONVO_ID_PATTERN.test(value) ? { type: 'conversation', convoId: value } : undefined;
     case 'intent':
       return value === 'compose' ? { type: 'compose', text: query.get('text') ?? '' } : undefined;
     case 'starter-pack-short':

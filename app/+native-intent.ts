@@ -1,0 +1,5 @@
+import { getSystemLinkPath } from '@/navigation/getSystemLinkPath';
+
+export function redirectSystemPath({ path }: { path: string }): string {
+  return getSystemLinkPath(path);
+}
