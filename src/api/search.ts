@@ -1,8 +1,41 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from './client';
-import type { ActorPage, HashtagSuggestions } from './generated/types.gen';
-import { zActorPage, zHashtagSuggestions } from './generated/zod.gen';
+import type {
+  ActorPage,
+  HashtagSuggestions,
+  PostPage,
+  SearchPostsData,
+} from './generated/types.gen';
+import { zActorPage, zHashtagSuggestions, zPostPage } from './generated/zod.gen';
+import { buildPagedQueryOptions } from './pagedQuery';
+import type { PagedQueryOptions } from './pagedQuery';
+
+export const MAX_SEARCH_QUERY_LENGTH = 500;
+
+type PostSearch = Omit<SearchPostsData['query'], 'cursor'>;
+
+export function getPostSearchQueryOptions(
+  api: ApiClient,
+  search: PostSearch,
+): PagedQueryOptions<PostPage> {
+  return buildPagedQueryOptions(api, ['search', 'posts', search], {
+    path: '/search/posts',
+    query: search,
+    schema: zPostPage,
+  });
+}
+
+export function getActorSearchQueryOptions(
+  api: ApiClient,
+  q: string,
+): PagedQueryOptions<ActorPage> {
+  return buildPagedQueryOptions(api, ['search', 'actors', q], {
+    path: '/search/actors',
+    query: { q },
+    schema: zActorPage,
+  });
+}
 
 /** `prefix` is the start of a handle or name, with or without `@`. An empty one has no matches. */
 export function getActorSuggestionsQueryOptions(

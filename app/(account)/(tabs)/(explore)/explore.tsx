@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+export { ExploreScreen as default } from '@/features/search/ExploreScreen';

@@ -1,3 +1,12 @@
-import type { ApiModule } from '../../shared/api-module.js';
+import { Router } from 'express';
 
-export const exploreModule: ApiModule = { paths: {} };
+import type { ApiModule } from '../../shared/api-module.js';
+import * as exploreController from './explore.controller.js';
+import { explorePaths } from './explore.openapi.js';
+
+const router = Router();
+
+router.get('/explore/hashtags', exploreController.getTrendingHashtags);
+router.get('/explore/feeds', exploreController.getSuggestedFeeds);
+
+export const exploreModule: ApiModule = { router, paths: explorePaths };

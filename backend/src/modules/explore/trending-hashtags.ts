@@ -14,6 +14,7 @@ import type { TrendingTopic } from './trending-topics.js';
 
 const CACHE_TTL_MS = 10 * 60_000;
 const MAX_HASHTAG_COUNT = 15;
+const SAMPLE_AUTHOR_COUNT = 3;
 /** One account cannot make a hashtag trend. */
 const MIN_AUTHOR_COUNT = 2;
 
@@ -27,7 +28,7 @@ export interface HashtagTrend {
   tag: string;
   /** The highest-ranked topic in which the hashtag occurs. */
   topicName: string;
-  authorDids: DidString[];
+  sampleAuthorDids: DidString[];
 }
 
 /** Labelled posts are left out, because the ranking is shared by accounts that hide them. */
@@ -47,7 +48,7 @@ async function deriveHashtagTrends(network: Network): Promise<HashtagTrend[]> {
     .map(({ tag, posts }) => ({
       tag,
       topicName: posts[0]?.topicName ?? '',
-      authorDids: posts.map((post) => post.author.did),
+      sampleAuthorDids: posts.slice(0, SAMPLE_AUTHOR_COUNT).map((post) => post.author.did),
     }));
 }
 

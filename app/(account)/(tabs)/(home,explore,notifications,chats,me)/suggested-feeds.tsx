@@ -1,0 +1,1 @@
+export { SuggestedFeedsScreen as default } from '@/features/search/SuggestedFeedsScreen';

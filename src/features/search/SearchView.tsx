@@ -1,0 +1,64 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { SearchField } from '@/components/SearchField';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+
+import { ExploreSections } from './explore/ExploreSections';
+import { RecentSearchesSection } from './explore/RecentSearchesSection';
+import { SearchResults } from './results/SearchResults';
+import { useSearchInput } from './useSearchInput';
+
+function AndroidBackAction({ onPress }: { onPress: () => void }): null {
+  useAndroidBackButton(onPress);
+  return null;
+}
+
+/** The search field, above the results or, without a query, above what there is to explore. */
+export function SearchView({ initialQuery }: { initialQuery: string }): ReactNode {
+  const input = useSearchInput(initialQuery);
+  const [isSearching, setIsSearching] = useState(false);
+  const isScreenFocused = useIsFocused();
+
+  function cancelSearch(): void {
+    Keyboard.dismiss();
+    input.changeText('');
+    setIsSearching(false);
+  }
+
+  return (
+    <>
+      <View className="flex-row">
+        <View className="flex-1">
+          <SearchField
+            placeholder="Search posts, people and hashtags"
+            value={input.text}
+            onChangeText={input.changeText}
+            onSubmitEditing={input.submitText}
+            onFocus={() => setIsSearching(true)}
+          />
+        </View>
+        {isSearching && (
+          <Button
+            label="Cancel"
+            variant="link"
+            size="inline"
+            onPress={cancelSearch}
+            className="-ml-1 mb-2 mr-4"
+          />
+        )}
+      </View>
+      {isSearching && isScreenFocused && <AndroidBackAction onPress={cancelSearch} />}
+      {input.search.query === '' ? (
+        <ExploreSections
+          header={isSearching && <RecentSearchesSection onSelect={input.runSearch} />}
+        />
+      ) : (
+        <SearchResults search={input.search} onSelectSegment={input.selectSegment} />
+      )}
+    </>
+  );
+}
