@@ -1,0 +1,98 @@
+import { Keyboard } from 'react-native';
+
+import { confirmAction, showDialog } from '@/components/dialog';
+import { showToast } from '@/components/toast';
+import { listDrafts } from '@/storage/drafts';
+
+import { MAX_THREAD_POST_COUNT } from '../limits';
+import { showRefusalToast } from '../showRefusalToast';
+import { createDraftPost, hasContent } from './draftModel';
+import {
+  closeEditor,
+  saveChanges,
+  selectHasUnsavedChanges,
+  selectPost,
+  updateDraft,
+} from './editorStore';
+import type { Editor, EditorState } from './editorStore';
+
+/** Opens `panel` for the post `activePostId`, which defaults to the active one. */
+export function openPanel(
+  editor: Editor,
+  panel: EditorState['panel'],
+  activePostId = editor.getState().activePostId,
+): void {
+  Keyboard.dismiss();
+  editor.setState({ panel, activePostId, caretIndex: undefined, isCaretControlled: false });
+}
+
+export function addPostAfterActive(editor: Editor): void {
+  const { draft, activePostId } = editor.getState();
+  if (draft.posts.length >= MAX_THREAD_POST_COUNT) {
+    showRefusalToast(`A thread can have up to ${MAX_THREAD_POST_COUNT} posts.`);
+    return;
+  }
+  const newPost = createDraftPost();
+  updateDraft(editor, {
+    posts: draft.posts.flatMap((post) => (post.id === activePostId ? [post, newPost] : post)),
+  });
+  editor.setState({ activePostId: newPost.id });
+}
+
+function confirmPostRemoval(): Promise<boolean> {
+  return confirmAction({
+    title: 'Remove this post from the thread?',
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  });
+}
+
+export async function removePost(editor: Editor, postId: string): Promise<void> {
+  const post = selectPost(editor.getState(), postId);
+  if (post && hasContent(post) && !(await confirmPostRemoval())) return;
+
+  const { posts } = editor.getState().draft;
+  const index = posts.findIndex(({ id }) => id === postId);
+  const adjacentPost = posts[index - 1] ?? posts[index + 1];
+  if (!adjacentPost) return;
+  editor.setState({
+    activePostId: adjacentPost.id,
+    caretIndex: adjacentPost.text.length,
+    isCaretControlled: true,
+  });
+  updateDraft(editor, { posts: posts.filter(({ id }) => id !== postId) });
+}
+
+export async function saveAndClose(editor: Editor): Promise<void> {
+  if (!(await saveChanges(editor))) return;
+  closeEditor(editor);
+  showToast({ message: 'Draft saved' });
+}
+
+/** Asks what to do with unsaved changes. Does nothing while the draft is being published. */
+export async function requestClose(editor: Editor): Promise<void> {
+  const state = editor.getState();
+  if (state.progress) return;
+  if (!selectHasUnsavedChanges(state)) {
+    closeEditor(editor);
+    return;
+  }
+
+  const isSavedDraft = listDrafts(state.draft.accountDid).some(({ id }) => id === state.draft.id);
+  Keyboard.dismiss();
+  const choice = await showDialog({
+    title: isSavedDraft ? 'Save your changes?' : 'Save this as a draft?',
+    message: 'You can finish it later from Drafts.',
+    cancelLabel: 'Keep writing',
+    choices: [
+      { label: 'Save draft', value: 'save' },
+      {
+        label: isSavedDraft ? 'Discard changes' : 'Discard',
+        value: 'discard',
+        variant: 'destructive',
+      },
+    ],
+  });
+  if (choice === 'save') await saveAndClose(editor);
+  if (choice === 'discard') closeEditor(editor);
+}

@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ApiError, isTransientError } from '@/api/ApiError';
+import { getErrorMessage } from '@/api/errorMessages';
+import type { Post } from '@/api/generated/types.gen';
+import { getPostQueryOptions } from '@/api/posts';
+import { useAccountScope } from '@/auth/AccountScope';
+import { InlineError } from '@/components/InlineError';
+import { Text } from '@/components/Text';
+import { QuoteCard } from '@/features/posts/embeds/QuoteCard';
+
+import { EmbedSkeleton } from './RemovableEmbed';
+
+interface TargetPostProps {
+  uri: string;
+  relation: 'reply' | 'quote';
+}
+
+function findRestriction(post: Post, relation: TargetPostProps['relation']): ApiError | undefined {
+  if (relation === 'reply' && post.isReplyDisabled)
+    return new ApiError('REPLY_DISABLED', 'The post forbids replies');
+  if (relation === 'quote' && post.isQuoteDisabled)
+    return new ApiError('QUOTE_DISABLED', 'The post forbids quotes');
+  return undefined;
+}
+
+/** The post that is replied to or quoted, and the reason if that is not possible. */
+export function TargetPost({ uri, relation }: TargetPostProps): ReactNode {
+  const { api } = useAccountScope();
+  const { data: post, error, isLoading } = useQuery(getPostQueryOptions(api, uri));
+
+  if (isLoading) return <EmbedSkeleton />;
+  if (error && !isTransientError(error)) return <InlineError message={getErrorMessage(error)} />;
+  if (!post) {
+    return (
+      <Text
+        variant="small"
+        tone="muted"
+        className="rounded-card border border-border bg-background p-3"
+      >
+        {`The post you're ${relation === 'reply' ? 'replying to' : 'quoting'} can't be shown right now.`}
+      </Text>
+    );
+  }
+
+  const restriction = findRestriction(post, relation);
+  return (
+    <View className="gap-2">
+      <View className="rounded-card bg-background">
+        <QuoteCard post={post} isInert />
+      </View>
+      {restriction && <InlineError message={getErrorMessage(restriction)} />}
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+
+import { hasErrorCode } from '@/api/ApiError';
+import { getErrorMessage } from '@/api/errorMessages';
+import type { PublishResult } from '@/api/generated/types.gen';
+import { useAccountScope } from '@/auth/AccountScope';
+import { showToast } from '@/components/toast';
+import { useServices } from '@/services/DeviceServices';
+import { deleteDraft } from '@/storage/drafts';
+import type { Draft } from '@/storage/draftsSchema';
+
+import { sendDraft } from './sendDraft';
+import type { CompletedUpload } from './uploadPostMedia';
+import { useOpenThread } from './useOpenThread';
+import { addRecentTags } from '../composerHistory';
+import { useEditor } from '../editor/EditorProvider';
+import { closeEditor, saveChanges, selectIsBusy } from '../editor/editorStore';
+import { showRefusalToast } from '../showRefusalToast';
+import { analyzePost } from '../text/analyzePost';
+
+/** Following is absent on purpose: only the user moves it. */
+const OUTDATED_RESOURCES = ['thread', 'profileFeed', 'profile'];
+
+function listHashtags(draft: Draft): string[] {
+  return draft.posts
+    .flatMap((post) => analyzePost(post).segments)
+    .flatMap((segment) =>
+      segment.type === 'tag' && !segment.text.startsWith('$') ? segment.tag : [],
+    );
+}
+
+/** Returns a function that publishes the open draft. Any failure leaves the draft saved. */
+export function usePublishDraft(): () => Promise<void> {
+  const services = useServices();
+  const { api, did, queryClient } = useAccountScope();
+  const editor = useEditor();
+  const openThread = useOpenThread();
+  const [uploadsByFileName] = useState(() => new Map<string, CompletedUpload>());
+
+  async function handleSuccess({ uri, isDuplicate }: PublishResult): Promise<void> {
+    const { draft } = editor.getState();
+    const action = { label: 'View', onPress: () => openThread(uri) };
+    OUTDATED_RESOURCES.forEach(
+      (resource) => void queryClient.invalidateQueries({ queryKey: [resource] }),
+    );
+
+    const hasUnpublishedEdits =
+      isDuplicate && draft.updatedAt !== draft.firstAttempt?.draftUpdatedAt;
+    if (hasUnpublishedEdits) {
+      showToast({
+        message: 'An earlier try was posted after all. Your edits are kept as a draft.',
+        action,
+      });
+      await saveChanges(editor, { firstAttempt: undefined, hasFailed: false });
+      return;
+    }
+    addRecentTags(did, listHashtags(draft));
+    deleteDraft(draft);
+    closeEditor(editor);
+    showToast({ message: draft.replyToUri ? 'Reply posted' : 'Posted', action });
+  }
+
+  async function handleFailure(error: unknown): Promise<void> {
+    if (hasErrorCode(error, 'MEDIA_EXPIRED')) uploadsByFileName.clear();
+    if (!(await saveChanges(editor, { hasFailed: true }))) return;
+
+    if (hasErrorCode(error, 'OFFLINE')) {
+      closeEditor(editor);
+      showToast({
+        icon: 'cloud-offline-outline',
+        message: 'Offline. Your post is saved as a draft.',
+      });
+    } else {
+      showRefusalToast(`${getErrorMessage(error)} Your post is saved as a draft.`);
+    }
+  }
+
+  return async () => {
+    if (selectIsBusy(editor.getState())) return;
+    const controller = new AbortController();
+    await sendDraft(editor, { api, services, uploadsByFileName }, controller).then(
+      handleSuccess,
+      (error: unknown) => (controller.signal.aborted ? undefined : handleFailure(error)),
+    );
+    // Stops the uploads that ran beside a failed one.
+    controller.abort();
+    editor.setState({ progress: undefined });
+  };
+}

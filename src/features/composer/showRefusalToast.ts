@@ -1,0 +1,5 @@
+import { showToast } from '@/components/toast';
+
+export function showRefusalToast(message: string): void {
+  showToast({ icon: 'alert-circle-outline', message });
+}
