@@ -2,6 +2,8 @@ import '@expo/metro-runtime';
 
 import { registerApp } from '@/registerApp';
 
+import { redirectPreviewLink } from './redirectPreviewLink';
 import { createDevServices } from './services/createDevServices';
 
+redirectPreviewLink();
 registerApp(createDevServices());
