@@ -1,7 +1,6 @@
 import { createAlertTask } from './notification-alert-task.js';
 import { getUnreadCount, UNREAD_COUNT_TASK_NAME } from './notification.service.js';
 import { addPollTask } from '../../poller/poller.js';
-import type { StopFunction } from '../../shared/api-module.js';
 import type { AccountContext, AppContext } from '../../shared/context.js';
 import { emitToAccount, listConnections } from '../../socket/connections.js';
 
@@ -11,7 +10,7 @@ async function emitUnreadCount(account: AccountContext): Promise<void> {
   emitToAccount(account.app, account.did, 'notification.count', await getUnreadCount(account));
 }
 
-export function startNotificationPolling(app: AppContext): StopFunction {
+export function addNotificationPollTasks(app: AppContext): void {
   addPollTask(app, createAlertTask(app));
   addPollTask(app, {
     name: UNREAD_COUNT_TASK_NAME,
@@ -22,6 +21,4 @@ export function startNotificationPolling(app: AppContext): StopFunction {
       })),
     poll: emitUnreadCount,
   });
-  // The tasks stop with the poller.
-  return () => undefined;
 }

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 
 import * as notificationController from './notification.controller.js';
-import { startNotificationPolling } from './notification.jobs.js';
+import { addNotificationPollTasks } from './notification.jobs.js';
 import { notificationPaths } from './notification.openapi.js';
 import type { ApiModule } from '../../shared/api-module.js';
 
@@ -14,5 +14,5 @@ router.put('/notifications/seen', notificationController.markSeen);
 export const notificationModule: ApiModule = {
   router,
   paths: notificationPaths,
-  startJobs: startNotificationPolling,
+  registerHandlers: addNotificationPollTasks,
 };
