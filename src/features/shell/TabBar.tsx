@@ -1,5 +1,6 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { getFocusedRouteNameFromRoute } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,10 +10,8 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { getComposerRoute } from '@/navigation/routes';
 
+import { TabBarFrame } from './TabBarFrame';
 import { TabButton } from './TabButton';
-
-/** Screens that use the whole height. They pad the bottom safe area themselves. */
-const FULL_HEIGHT_PATH_PATTERN = /^\/(thread|messages|settings|saved|catch-up)\b/;
 
 const ICON_TABS = {
   '(home)': { label: 'Home', icon: 'home' },
@@ -27,8 +26,8 @@ function openAccountsSheet(): void {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { avatarUrl } = useCurrentAccount();
-  const selectedName = state.routes[state.index]?.name;
-  if (FULL_HEIGHT_PATH_PATTERN.test(usePathname())) return null;
+  const selectedRoute = state.routes[state.index];
+  const selectedName = selectedRoute?.name;
 
   function selectTab(name: string): void {
     const target = state.routes.find((route) => route.name === name)?.key;
@@ -57,39 +56,36 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   return (
-    <View
-      role="navigation"
-      aria-label="Tabs"
-      className="border-t border-border bg-surfaceSubtle"
-      style={{ paddingBottom: insets.bottom }}
+    <TabBarFrame
+      routeName={selectedRoute && getFocusedRouteNameFromRoute(selectedRoute)}
+      insets={insets}
     >
-      <View className="w-full max-w-readable flex-row items-center self-center px-2">
-        {renderIconTab('(home)')}
-        {renderIconTab('(explore)')}
+      {renderIconTab('(home)')}
+      {renderIconTab('(explore)')}
+      <View className="flex-1 items-center justify-center">
         <IconButton
           variant="primary"
           icon="add"
           label="New post"
           onPress={() => router.push(getComposerRoute())}
-          className="mx-3"
         />
-        {renderIconTab('(notifications)')}
-        {renderIconTab('(chats)')}
-        <TabButton
-          label="Profile"
-          isSelected={selectedName === '(me)'}
-          onPress={() => selectTab('(me)')}
-          onLongPress={openAccountsSheet}
-          accessibilityActions={[{ name: 'switchAccount', label: 'Switch account' }]}
-          onAccessibilityAction={openAccountsSheet}
-        >
-          <View
-            className={`rounded-full border-2 p-0.5 ${selectedName === '(me)' ? 'border-accentText' : 'border-transparent'}`}
-          >
-            <Avatar uri={avatarUrl} size={27} />
-          </View>
-        </TabButton>
       </View>
-    </View>
+      {renderIconTab('(notifications)')}
+      {renderIconTab('(chats)')}
+      <TabButton
+        label="Profile"
+        isSelected={selectedName === '(me)'}
+        onPress={() => selectTab('(me)')}
+        onLongPress={openAccountsSheet}
+        accessibilityActions={[{ name: 'switchAccount', label: 'Switch account' }]}
+        onAccessibilityAction={openAccountsSheet}
+      >
+        <View
+          className={`rounded-full border-2 p-0.5 ${selectedName === '(me)' ? 'border-accentText' : 'border-transparent'}`}
+        >
+          <Avatar uri={avatarUrl} size={27} />
+        </View>
+      </TabButton>
+    </TabBarFrame>
   );
 }

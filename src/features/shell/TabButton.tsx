@@ -23,7 +23,7 @@ export function TabButton({
     <Pressable
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
       accessibilityState={{ selected: isSelected }}
-      className="h-14 flex-1 items-center justify-center"
+      className="flex-1 items-center justify-center"
       {...props}
     >
       <View>

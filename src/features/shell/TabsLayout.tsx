@@ -1,13 +1,17 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { useLayoutMode } from '@/hooks/useLayoutMode';
+
 import { TabBar } from './TabBar';
 
 export function TabsLayout(): ReactNode {
+  const tabBarPosition = useLayoutMode() === 'compact' ? 'bottom' : 'left';
+
   return (
     <Tabs
       backBehavior="initialRoute"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition }}
       tabBar={(props) => <TabBar {...props} />}
     />
   );
