@@ -13,30 +13,24 @@ export function listBrowserFiles(directoryUri: string): string[] {
   return [...browserFiles.keys()].filter((uri) => uri.startsWith(`${directoryUri}/`));
 }
 
-/** Picked media has such a URL in the preview, in place of a file. */
-function isBrowserUrl(uri: string): boolean {
-  return /^(blob|data):/.test(uri);
-}
-
 export const browserFileSystem: FileSystem = {
   getCacheUri: (path) => `file:///cache/${path}`,
   getFreeByteCount: () => Infinity,
   createDirectory: () => undefined,
   deleteDirectory: (uri) =>
     listBrowserFiles(uri).forEach((fileUri) => browserFiles.delete(fileUri)),
-  downloadFile: async (url, fileUri, { onProgress, ...options } = {}) => {
+  downloadFile: async (url, fileUri, { onProgress, ...options }) => {
     const response = await fetch(url, options);
     if (!response.ok) throw new Error(`The download answered ${response.status}`);
     const blob = await response.blob();
     browserFiles.set(fileUri, blob);
-    onProgress?.(blob.size);
+    onProgress(blob.size);
     return blob.size;
   },
-  hasFile: (uri) => isBrowserUrl(uri) || browserFiles.has(uri),
   writeTextFile: (uri, text) => browserFiles.set(uri, new Blob([text])),
   copyFile: async (sourceUri, targetUri) => {
-    const response = isBrowserUrl(sourceUri) ? await fetch(sourceUri) : undefined;
-    browserFiles.set(targetUri, (await response?.blob()) ?? readBrowserFile(sourceUri));
+    // The source is a draft's file, which is an object URL in the preview.
+    browserFiles.set(targetUri, await (await fetch(sourceUri)).blob());
   },
   moveFile: async (sourceUri, targetUri) => {
     const blob = readBrowserFile(sourceUri);

@@ -1,9 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 export interface DownloadOptions {
-  headers?: Record<string, string>;
-  signal?: AbortSignal;
-  onProgress?: (byteCount: number) => void;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (byteCount: number) => void;
 }
 
 export interface FileSystem {
@@ -14,8 +14,7 @@ export interface FileSystem {
   /** Does nothing if the directory does not exist. */
   deleteDirectory(uri: string): void;
   /** Resolves with the file's size in bytes. A failure can leave a partial file at `fileUri`. */
-  downloadFile(url: string, fileUri: string, options?: DownloadOptions): Promise<number>;
-  hasFile(uri: string): boolean;
+  downloadFile(url: string, fileUri: string, options: DownloadOptions): Promise<number>;
   writeTextFile(uri: string, text: string): void;
   copyFile(sourceUri: string, targetUri: string): Promise<void>;
   /** Resolves with the URI at which other services can open the file. */
@@ -31,14 +30,13 @@ export const fileSystem: FileSystem = {
     const directory = new Directory(uri);
     if (directory.exists) directory.delete();
   },
-  downloadFile: async (url, fileUri, { onProgress, ...options } = {}) => {
+  downloadFile: async (url, fileUri, { onProgress, ...options }) => {
     const file = await File.downloadFileAsync(url, new File(fileUri), {
       ...options,
-      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
     });
     return file.size;
   },
-  hasFile: (uri) => new File(uri).exists,
   writeTextFile: (uri, text) => {
     const file = new File(uri);
     file.create();

@@ -1,12 +1,5 @@
 import type { FileSystem } from '@/services/fileSystem';
 
-interface ExportTarget {
-  did: string;
-  /** Only the latest file of each kind is kept. */
-  kind: 'backup' | 'archive';
-  fileName: string;
-}
-
 /** Writes the export to `fileUri`. It may put intermediate files in `directoryUri`. */
 type ExportWriter = (temporary: { fileUri: string; directoryUri: string }) => Promise<unknown>;
 
@@ -14,13 +7,16 @@ function getAccountDirectoryUri(fileSystem: FileSystem, did: string): string {
   return fileSystem.getCacheUri(`exports/${did.replace(/[^\w.-]/g, '_')}`);
 }
 
-/** Moves the file into place once it is complete, so a failure leaves none. Returns its URI. */
+/**
+ * Replaces the account's previous export, and returns the new file's URI. The file is moved into
+ * place once it is complete, so a failure leaves none.
+ */
 export async function createExportFile(
   fileSystem: FileSystem,
-  { did, kind, fileName }: ExportTarget,
+  { did, fileName }: { did: string; fileName: string },
   writeExport: ExportWriter,
 ): Promise<string> {
-  const outputDirectoryUri = `${getAccountDirectoryUri(fileSystem, did)}/${kind}`;
+  const outputDirectoryUri = getAccountDirectoryUri(fileSystem, did);
   const directoryUri = `${outputDirectoryUri}/temporary`;
   const fileUri = `${directoryUri}/${fileName}`;
 

@@ -9,7 +9,7 @@ import { getTestAppContext } from '../support/test-backend.js';
 import { createTestUser, signIn } from '../support/test-user.js';
 
 async function createUserWithData() {
-  const user = await createTestUser({ hasChatAccess: false });
+  const user = await createTestUser();
   const post = await createPost(user, 'Remember me');
   const now = new Date().toISOString();
   await user.api

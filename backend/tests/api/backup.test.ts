@@ -11,9 +11,6 @@ import { createTestAccount, createTestUser } from '../support/test-user.js';
 
 const JWT_PATTERN = /eyJ[\w-]+\.eyJ[\w-]+\./;
 
-// The real stack has no chat service.
-const createUser = () => createTestUser({ hasChatAccess: false });
-
 async function exportFiles(user) {
   await collectBackup(user);
   return downloadBackup(user);
@@ -26,9 +23,9 @@ async function fetchSigningKey(did) {
   return `did:key:${document.verificationMethod[0].publicKeyMultibase}`;
 }
 
-describe('/backup', () => {
+describe.concurrent('/backup', () => {
   it("holds a repository that verifies against the account's signing key", async () => {
-    const user = await createUser();
+    const user = await createTestUser();
     const post = await createPost(user, 'Signed and sealed');
 
     const files = await exportFiles(user);
@@ -42,7 +39,7 @@ describe('/backup', () => {
   });
 
   it('holds every blob, byte for byte', async () => {
-    const user = await createUser();
+    const user = await createTestUser();
     const images = await Promise.all(
       ['red', 'green', 'blue'].map((color) => uploadImage(user, color)),
     );
@@ -56,7 +53,7 @@ describe('/backup', () => {
   });
 
   it('shows the posts and their images in index.html, with markup as text', async () => {
-    const user = await createUser();
+    const user = await createTestUser();
     const image = await uploadImage(user);
     await createImagePost(user, 'A <b>red</b>\u2028swatch', [image]);
 
@@ -67,7 +64,7 @@ describe('/backup', () => {
   });
 
   it('holds the preferences, bookmarks and mutes', async () => {
-    const [user, muted] = await Promise.all([createUser(), createTestAccount()]);
+    const [user, muted] = await Promise.all([createTestUser(), createTestAccount()]);
     const post = await createPost(user, 'Worth keeping');
     const preferences = [{ $type: 'app.bsky.actor.defs#adultContentPref', enabled: true }];
     await user.client.call(app.bsky.actor.putPreferences, { preferences }, { service: null });
@@ -85,7 +82,7 @@ describe('/backup', () => {
   });
 
   it('holds no token or password', async () => {
-    const user = await createUser();
+    const user = await createTestUser();
 
     const content = Object.values(await exportFiles(user)).join();
 
@@ -94,13 +91,13 @@ describe('/backup', () => {
   });
 
   it('reports chats as missing for an app password without direct messages', async () => {
-    const backup = await collectBackup(await createUser());
+    const backup = await collectBackup(await createTestUser({ hasChatAccess: false }));
 
     expect(backup).toMatchObject({ status: 'ready', missingParts: ['chats'] });
   });
 
   it('is private to its account', async () => {
-    const [owner, otherUser] = await Promise.all([createUser(), createUser()]);
+    const [owner, otherUser] = await Promise.all([createTestUser(), createTestUser()]);
     await collectBackup(owner);
 
     await otherUser.api.delete('/backup').expect(204);

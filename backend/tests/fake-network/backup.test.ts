@@ -35,6 +35,14 @@ describe('/backup', () => {
     expect(await downloadBackup(user)).toHaveProperty(['chats.jsonl']);
   });
 
+  it('completes without the chats when the chat service refuses', async () => {
+    const fault = { type: 'error', status: 403, method: 'chat.bsky.actor.exportAccountData' };
+
+    const backup = await collectBackup(await createUserWithImage(fault));
+
+    expect(backup).toMatchObject({ status: 'ready', missingParts: ['chats'] });
+  });
+
   it('continues a long history on a second page', async () => {
     const user = await createTestUser();
     for (let index = 0; index < 501; index += 1) {

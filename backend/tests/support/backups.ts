@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { expect } from 'vitest';
+import { vi } from 'vitest';
 
 export async function getBackup({ api }) {
   return (await api.get('/backup').expect(200)).body;
@@ -8,7 +8,9 @@ export async function getBackup({ api }) {
 /** Starts a backup and returns its state once it has ended. */
 export async function collectBackup(user) {
   await user.api.post('/backup').expect(200);
-  await expect.poll(async () => (await getBackup(user)).status).not.toBe('collecting');
+  await vi.waitUntil(async () => (await getBackup(user)).status !== 'collecting', {
+    timeout: 25_000,
+  });
   return getBackup(user);
 }
 

@@ -58,10 +58,13 @@ export async function writeArchive(
 
   const imageCopier = new ImageCopier(app, outputDirectory);
   const rows = await Promise.all(
-    thread.rows.map(async ({ post, depth }) => ({
-      entry: await mapPageEntry(post, imageCopier.resolvePath),
+    thread.rows.map(async ({ entry, depth }) => ({
+      entry: await mapPageEntry(
+        entry.type === 'post' ? entry.post : undefined,
+        imageCopier.resolvePath,
+      ),
       indentLevel: Math.min(depth, MAX_INDENT_LEVEL),
-      isFocused: post === focusedPost,
+      isFocused: entry.uri === focusedPost.uri,
     })),
   );
   const content = { rows, isTruncated, time: formatPageTime(createdAt) };

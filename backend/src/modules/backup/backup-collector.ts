@@ -8,13 +8,12 @@ import { LENIENT_RESPONSE } from '../../network/lenient-page.js';
 import type { Page } from '../../network/lenient-page.js';
 import { readPreferences } from '../../network/preferences.js';
 import { toHttpError } from '../../shared/errors/to-http-error.js';
+import { RepostMuteModel } from '../relationship/repost-mute.model.js';
 import { createDownloadClient, PAGE_SIZE, readAllPages, retryRequest } from './backup-job.js';
 import type { BackupJob } from './backup-job.js';
 import { collectMedia } from './backup-media.js';
 import { POSTS_FILE_NAME, writeBackupPages } from './backup-pages.js';
 import type { BackupPart } from './backup.validation.js';
-
-const REFUSAL_CODES = ['CHAT_SCOPE_MISSING', 'UPSTREAM_UNSUPPORTED', 'UPSTREAM_REFUSED'];
 
 /** JSON allows the line and paragraph separators unescaped, but line readers split at them. */
 async function* formatJsonLines(items: AsyncIterable<LexValue>): AsyncGenerator<string> {
@@ -48,6 +47,11 @@ function collectRepository(job: BackupJob): Promise<void> {
 async function collectPreferences(job: BackupJob): Promise<void> {
   const preferences = await retryRequest(job, () => readPreferences(job.account));
   await job.writer.writeFile('preferences.json', [lexStringify({ preferences })]);
+}
+
+async function collectRepostMutes({ account, writer }: BackupJob): Promise<void> {
+  const repostMutes = await RepostMuteModel.findAll({ where: { accountDid: account.did } });
+  await writer.writeFile('repost-mutes.json', [JSON.stringify({ repostMutes })]);
 }
 
 function collectPosts(job: BackupJob): Promise<void> {
@@ -99,7 +103,7 @@ const OPTIONAL_PARTS: { part: BackupPart; collect: typeof collectChats }[] = [
   { part: 'chats', collect: collectChats },
 ];
 
-/** A part that the network refuses is recorded as missing. An outage fails the whole backup. */
+/** Services other than the PDS hold these. Their failure must not cost the user the repository. */
 async function collectOptionalParts(job: BackupJob): Promise<BackupPart[]> {
   const includedParts: BackupPart[] = [];
   for (const { part, collect } of OPTIONAL_PARTS) {
@@ -107,7 +111,7 @@ async function collectOptionalParts(job: BackupJob): Promise<BackupPart[]> {
       await collect(job, `${part}.jsonl`);
       includedParts.push(part);
     } catch (error) {
-      if (!REFUSAL_CODES.includes(toHttpError(error).code)) throw error;
+      if (toHttpError(error).code === 'INTERNAL_ERROR') throw error;
       await rm(job.writer.resolvePath(`${part}.jsonl`), { force: true });
       await job.row.update({ missingParts: [...job.row.missingParts, part] });
     }
@@ -118,6 +122,7 @@ async function collectOptionalParts(job: BackupJob): Promise<BackupPart[]> {
 export async function collectBackup(job: BackupJob): Promise<void> {
   await collectRepository(job);
   await collectPreferences(job);
+  await collectRepostMutes(job);
   await collectPosts(job);
   const includedParts = await collectOptionalParts(job);
   const mediaPathsByCid = await collectMedia(job);

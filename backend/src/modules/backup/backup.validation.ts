@@ -10,7 +10,7 @@ export const backupSchema = z
     mediaCount: z.number(),
     processedMediaCount: z.number(),
     missingMediaCount: z.number().describe('Blobs that the hosting server lists but has lost'),
-    missingParts: z.array(backupPartSchema).describe('Parts that the network refused to supply'),
+    missingParts: z.array(backupPartSchema).describe('Parts that the network did not supply'),
     sizeBytes: z.number().describe('Size of the ZIP file, once ready'),
     createdAt: timestampSchema,
   })
