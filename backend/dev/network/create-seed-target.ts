@@ -38,6 +38,7 @@ async function putPoster(state: NetworkState, did: string, bytes: Uint8Array): P
 export function createSeedTarget(state: NetworkState): SeedTarget {
   const { accounts } = state;
   return {
+    chat: state.chat,
     createAccount: (input) => Promise.resolve(accounts.create(input).did),
     setAccountStatus(did, status) {
       accounts.get(did).status = status;

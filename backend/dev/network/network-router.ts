@@ -15,6 +15,11 @@ import { registerThreadMethods } from './appview/thread-methods.js';
 import { registerTimelineMethods } from './appview/timeline-methods.js';
 import { registerTrendMethods } from './appview/trend-methods.js';
 import { createCdnRouter } from './cdn/cdn-router.js';
+import { registerConvoMethods } from './chat/convo-methods.js';
+import { registerGroupMethods } from './chat/group-methods.js';
+import { registerJoinLinkMethods } from './chat/join-link-methods.js';
+import { registerChatLogMethods } from './chat/log-methods.js';
+import { registerMessageMethods } from './chat/message-methods.js';
 import { createControlRouter } from './control-router.js';
 import { createFaultMiddleware } from './faults/inject-faults.js';
 import { registerAccountMethods } from './pds/account-methods.js';
@@ -56,6 +61,11 @@ const METHOD_GROUPS: MethodGroup[] = [
   registerTimelineMethods,
   registerTrendMethods,
   registerVideoMethods,
+  registerConvoMethods,
+  registerMessageMethods,
+  registerChatLogMethods,
+  registerGroupMethods,
+  registerJoinLinkMethods,
 ];
 
 const sendXrpcError: ErrorRequestHandler = (error, _request, response, next) => {

@@ -1,5 +1,7 @@
 import type { BlobRef } from '@atproto/lex';
 
+import type { ChatStore } from './chat/chat-store.js';
+
 export interface StrongRef {
   uri: string;
   cid: string;
@@ -42,6 +44,8 @@ export type FeedPredicate = (post: { uri: string; text: string }) => boolean;
 
 /** Direct writes to the fake network's state, for the seed and tests. Equal input gives equal identifiers. */
 export interface SeedTarget {
+  /** For the functions of `chat/convo-writes.ts` and `chat/group-writes.ts`. */
+  chat: ChatStore;
   /** Returns the DID. */
   createAccount(input: FakeAccountInput): Promise<string>;
   /** Omit `status` to reactivate the account. */

@@ -16,7 +16,10 @@ function resolveLinkTarget(context: SeedContext, linkTarget: LinkTarget): string
 }
 
 /** Detects facets in `text`. An entry of `links` replaces the facet detected for its label. */
-export function buildFacets(context: SeedContext, { text, links = {} }: SeedPost): Facet[] {
+export function buildFacets(
+  context: SeedContext,
+  { text, links = {} }: Pick<SeedPost, 'text' | 'links'>,
+): Facet[] {
   const richText = new RichText({ text });
   richText.detectFacetsWithoutResolution();
 

@@ -4,6 +4,7 @@ import { TRENDS } from './content/trends.js';
 import { type SeedWebPage, WEB_PAGES } from './content/web-pages.js';
 import { WRITTEN_POSTS } from './content/written-posts.js';
 import { seedAccounts, seedGraph, seedProfiles } from './seed-accounts.js';
+import { seedChats } from './seed-chats.js';
 import { SeedContext, type SeedOptions } from './seed-context.js';
 import { seedEngagement } from './seed-engagement.js';
 import {
@@ -55,6 +56,7 @@ export async function seedNetwork(target: SeedTarget, options: SeedOptions): Pro
     await seedPostGates(context, post);
     applyPostState(context, post);
   }
+  await seedChats(context);
 
   return {
     didsByHandle: context.didsByHandle,

@@ -65,7 +65,6 @@ export type NoticeLogType =
   | 'logLockConvo'
   | 'logEditGroup'
   | 'logCreateJoinLink'
-  | 'logEnableJoinLink'
   | 'logDisableJoinLink';
 
 export type LogEvent =

@@ -1,6 +1,7 @@
 import type { UriString } from '@atproto/lex';
 import type { com } from '@bsky/sdk/lexicons';
 
+import { ChatStore } from '../chat/chat-store.js';
 import { FaultRegistry } from '../faults/fault-registry.js';
 import type { FakeTrend, FakeWebPage, FeedPredicate } from '../seed-target.js';
 import { AccountStore } from './account-store.js';
@@ -17,6 +18,7 @@ export interface NetworkState {
   records: RecordStore;
   blobs: BlobStore;
   notifications: NotificationStore;
+  chat: ChatStore;
   faults: FaultRegistry;
   /** The epoch milliseconds from which each rotated or deleted refresh token is refused. */
   revocationTimesByTokenId: Map<string, number>;
@@ -38,6 +40,7 @@ export function createNetworkState(url: UriString): NetworkState {
     records: new RecordStore(notifications),
     blobs: new BlobStore(),
     notifications,
+    chat: new ChatStore(),
     faults: new FaultRegistry(),
     revocationTimesByTokenId: new Map(),
     labelsBySubject: new Map(),

@@ -27,18 +27,19 @@ type EmbeddedRecordView = app.bsky.embed.record.View['record'];
 function buildQuotedPostView(
   context: ViewContext,
   quotedPost: PostRecord,
-  quotingPost: PostRecord,
+  quotingPost: PostRecord | undefined,
   depth: number,
 ): EmbeddedRecordView {
   const { state } = context;
   const { uri, cid, did, value, indexedAt, editedAt } = quotedPost;
-  if (isBlocked(context, did) || hasBlockBetween(state, did, quotingPost.did)) {
+  if (isBlocked(context, did) || hasBlockBetween(state, did, quotingPost?.did)) {
     const author = { did, viewer: buildActorViewerState(context, did) };
     return recordEmbed.viewBlocked.build({ uri, blocked: true, author });
   }
   if (
-    isQuoteDetached(state, quotedPost, quotingPost) ||
-    !canQuote(state, quotedPost, quotingPost.did)
+    quotingPost &&
+    (isQuoteDetached(state, quotedPost, quotingPost) ||
+      !canQuote(state, quotedPost, quotingPost.did))
   ) {
     return recordEmbed.viewDetached.build({ uri, detached: true });
   }
@@ -58,11 +59,12 @@ function buildQuotedPostView(
   });
 }
 
-function buildEmbeddedRecordView(
+/** `quotingPost` is omitted for a record in a chat message. */
+export function buildEmbeddedRecordView(
   context: ViewContext,
   uri: AtUriString,
-  quotingPost: PostRecord,
-  depth: number,
+  quotingPost?: PostRecord,
+  depth = 0,
 ): EmbeddedRecordView {
   const notFoundView = recordEmbed.viewNotFound.build({ uri, notFound: true });
   const record = context.state.records.get(uri);
