@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { didSchema, pageQuerySchema, timestampSchema } from '../../../shared/common.validation.js';
+import { actorSchema } from '../../actor/actor.validation.js';
+import { revSchema } from '../chat.validation.js';
+
+const statusSchema = z.enum(['accepted', 'request']).meta({ id: 'ConversationStatus' });
+
+const groupSchema = z
+  .object({
+    memberCount: z.number(),
+    memberLimit: z.number(),
+    isOwner: z.boolean(),
+    inviteCode: z.string().optional().describe('Set while the invite link is enabled'),
+  })
+  .meta({ id: 'ChatGroup' });
+
+export const conversationSchema = z
+  .object({
+    id: z.string(),
+    rev: revSchema,
+    name: z.string().describe("The group's name, or the other person's"),
+    members: z.array(actorSchema).describe('Excludes the viewer, and is partial for a group'),
+    group: groupSchema.optional(),
+    status: statusSchema,
+    unreadCount: z.number(),
+    isMuted: z.boolean(),
+    restriction: z
+      .enum(['locked', 'blocking', 'recipientUnavailable'])
+      .optional()
+      .describe('Why the viewer cannot send messages'),
+    preview: z.string().describe('Describes the latest message, notice or reaction'),
+    updatedAt: timestampSchema.optional().describe('Absent for a direct chat without messages'),
+  })
+  .meta({ id: 'Conversation' });
+
+export const conversationPageSchema = z
+  .object({ items: z.array(conversationSchema), cursor: z.string().optional() })
+  .meta({ id: 'ConversationPage' });
+
+export const conversationQuerySchema = pageQuerySchema.extend({
+  status: statusSchema.default('accepted'),
+});
+
+export const directChatRequestSchema = z
+  .object({ did: didSchema })
+  .meta({ id: 'DirectChatRequest' });
+
+export type Conversation = z.infer<typeof conversationSchema>;
+export type ConversationPage = z.infer<typeof conversationPageSchema>;
+export type ConversationQuery = z.infer<typeof conversationQuerySchema>;
