@@ -59,7 +59,10 @@ export const messageReferenceSchema = conversationParamsSchema
   .meta({ id: 'MessageReference', description: 'Payload of `message.delete`' });
 
 export const reactionRequestSchema = z
-  .object({ ...messageReferenceSchema.shape, value: z.emoji().max(MAX_EMOJI_LENGTH) })
+  .object({
+    ...messageReferenceSchema.shape,
+    value: z.string().min(1).max(MAX_EMOJI_LENGTH).describe('One emoji'),
+  })
   .meta({
     id: 'ReactionRequest',
     description: 'Payload of `reaction.add` and `reaction.remove`, which answer with the message',
