@@ -56,7 +56,6 @@ const trendCache = new LRUCache<Network, HashtagTrend[]>({
   max: 1,
   ttl: CACHE_TTL_MS,
   fetchMethod: deriveHashtagTrends,
-  allowStaleOnFetchRejection: true,
 });
 
 /** Returns the ranking that all accounts share, without this account's muted words. */
