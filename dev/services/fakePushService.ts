@@ -27,6 +27,10 @@ export function createFakePushService(): PushService {
   return {
     requestPermission: async () => !controls.isPermissionDenied,
     hasPermission: async () => !controls.isPermissionDenied,
+    // Acts as a user who allows alerts there.
+    openSystemSettings: async () => {
+      controls.isPermissionDenied = false;
+    },
     register: async () => ({ deviceToken: `fake-${getDeviceId()}`, platform: 'ios' }),
     onNotification: (listener) => {
       if (controls.launchAlert) listener(controls.launchAlert);

@@ -1,37 +1,25 @@
-import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
-import type { InfiniteData, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import type { ApiClient } from './client';
 import type { NotificationFilter, NotificationPage } from './generated/types.gen';
 import { zNotificationPage, zUnreadNotificationCount } from './generated/zod.gen';
-import { cursorPagingOptions } from './paging';
+import { buildPagedQueryOptions } from './pagedQuery';
+import type { PagedQueryOptions } from './pagedQuery';
 
 export const NOTIFICATION_LISTS_QUERY_KEY = ['notifications', 'list'];
 export const UNREAD_NOTIFICATION_COUNT_QUERY_KEY = ['notifications', 'unreadCount'];
-
-export type NotificationPages = InfiniteData<NotificationPage>;
+export const UNREAD_NOTIFICATION_COUNT_EVENT = 'notification.count';
 
 export function getNotificationsQueryOptions(
   api: ApiClient,
   filter: NotificationFilter,
-): UseInfiniteQueryOptions<
-  NotificationPage,
-  Error,
-  NotificationPages,
-  string[],
-  string | undefined
-> {
-  return infiniteQueryOptions({
-    ...cursorPagingOptions,
-    queryKey: [...NOTIFICATION_LISTS_QUERY_KEY, filter],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.request({
-        path: '/notifications',
-        query: { filter, cursor },
-        schema: zNotificationPage,
-        signal,
-      }),
+): PagedQueryOptions<NotificationPage> {
+  return buildPagedQueryOptions(api, [...NOTIFICATION_LISTS_QUERY_KEY, filter], {
+    path: '/notifications',
+    query: { filter },
+    schema: zNotificationPage,
   });
 }
 

@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { useAccountScope } from '@/auth/AccountScope';
-import { useAppStateChange } from '@/hooks/useAppStateChange';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { getRealtimeConnection } from './connection';
@@ -14,8 +13,7 @@ const START_DELAY_MS = 500;
 export function useRealtimeConnection(): void {
   const connection = getRealtimeConnection(useAccountScope());
   const isOnline = useIsOnline();
-  const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
-  useAppStateChange(setIsForeground);
+  const isForeground = useIsForeground();
 
   useEffect(() => {
     if (!isOnline || !isForeground) return undefined;

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { PushRegistration } from '@/api/generated/types.gen';
 
@@ -8,6 +8,7 @@ export interface PushService {
   requestPermission(): Promise<boolean>;
   /** Never prompts. */
   hasPermission(): Promise<boolean>;
+  openSystemSettings(): Promise<void>;
   /** Registers with APNs or FCM. The token can change between launches. */
   register(): Promise<Pick<PushRegistration, 'deviceToken' | 'platform'>>;
   /**
@@ -20,6 +21,14 @@ export interface PushService {
 
 /** Also the `defaultChannel` in app.json. */
 const ANDROID_CHANNEL_ID = 'alerts';
+
+/** Without this, an alert that arrives while the app is open is dropped. */
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
 
 async function requestPermission(): Promise<boolean> {
   // Android prompts only once the app has a channel.
@@ -39,6 +48,7 @@ function subscribeToTaps(listener: (data: unknown) => void): () => void {
     listener(notification.request.content.data);
   }
 
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
   const launchResponse = Notifications.getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
@@ -48,12 +58,14 @@ function subscribeToTaps(listener: (data: unknown) => void): () => void {
 export const pushService: PushService = {
   requestPermission,
   hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+  openSystemSettings: () => Linking.openSettings(),
   register: async () => ({
     deviceToken: String((await Notifications.getDevicePushTokenAsync()).data),
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
   }),
   onNotification: subscribeToTaps,
   setBadgeCount: async (count) => {
-    await Notifications.setBadgeCountAsync(count);
+    // Android derives its badge from the alerts on display, and a count of 0 dismisses them all.
+    if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
   },
 };
