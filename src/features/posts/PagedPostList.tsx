@@ -12,6 +12,7 @@ const ESTIMATED_ROW_HEIGHT_PX = 240;
 
 type PagedPostListProps<Item> = Omit<PagedListProps<Item>, 'skeleton'> & {
   getPost: (item: Item) => Post | undefined;
+  skeleton?: ReactNode;
 };
 
 /** The props of a list that supplies its own rows. */
@@ -24,6 +25,7 @@ export type PostListProps<Item> = Omit<
 export function PagedPostList<Item>({
   items,
   getPost,
+  skeleton,
   ...listProps
 }: PagedPostListProps<Item>): ReactNode {
   const deletedUris = useDeletedPostUris();
@@ -37,7 +39,7 @@ export function PagedPostList<Item>({
     <PlayingPostsContext value={playingPostUris}>
       <PagedList
         items={remainingItems}
-        skeleton={<PostListSkeleton />}
+        skeleton={skeleton ?? <PostListSkeleton />}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
         getItemType={(item) => getPost(item)?.embedType ?? 'placeholder'}
         {...viewabilityProps}

@@ -20,7 +20,7 @@ import type { PostViewState } from '../state/viewState';
 import { isTranslationOffered, translatePost } from '../translation/translatePost';
 
 /** Handlers by the label that a screen reader speaks, in the order in which it offers them. */
-type CustomActions = Record<string, () => unknown>;
+export type CustomActions = Record<string, () => unknown>;
 
 interface CardState {
   context: PostContext;
@@ -72,7 +72,7 @@ function buildRecordActions({ uri, embed: { record } }: Post): CustomActions {
   }
 }
 
-function buildSegmentActions({ segments }: Post): CustomActions {
+export function buildSegmentActions({ segments }: Pick<Post, 'segments'>): CustomActions {
   return Object.fromEntries(
     segments
       .filter((segment) => segment.type !== 'text')

@@ -26,7 +26,7 @@ export function joinPhrases(phrases: (string | false | undefined)[]): string {
 }
 
 /** A screen reader would read "5m" as five metres. */
-function expandAge(age: string): string {
+export function expandAge(age: string): string {
   const [, amount, symbol = ''] = /^(\d+)(\w)$/.exec(age) ?? [];
   const unit = AGE_UNITS[symbol];
   return unit ? `${formatQuantity(Number(amount), unit)} ago` : age;
@@ -61,7 +61,7 @@ export function describeQuote(post: PostContent, moderation: PostModeration | un
   return `Quoting ${post.author.displayName}: ${describeContent(post, moderation)}`;
 }
 
-function describeRecord(record: RecordEmbed): string {
+export function describeRecord(record: RecordEmbed): string {
   switch (record.type) {
     case 'quote':
       return describeQuote(record.post, record.post.moderation);

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 
 import type { Post } from '@/api/generated/types.gen';
@@ -6,7 +5,8 @@ import { seedPostQuery } from '@/api/posts';
 import type { AccountScope } from '@/auth/AccountScope';
 import { showActionSheet } from '@/components/actionSheet';
 import type { SheetAction } from '@/components/actionSheet';
-import { showErrorToast, showToast } from '@/components/toast';
+import { copyToClipboard } from '@/components/copyToClipboard';
+import { showErrorToast } from '@/components/toast';
 import { getWebUrl } from '@/navigation/getWebUrl';
 import { getArchiveThreadRoute, getReportRoute, getSendPostRoute } from '@/navigation/routes';
 
@@ -17,10 +17,6 @@ import { deleteOwnPost } from './deleteOwnPost';
 import { openQuoteComposer } from './openComposer';
 import { toggleEngagement, toggleThreadMute } from './toggleActions';
 import type { PostContext } from './usePostContext';
-
-function copyToClipboard(text: string, confirmation: string): Promise<void> {
-  return setStringAsync(text).then(() => showToast({ message: confirmation }), showErrorToast);
-}
 
 function buildCopyLinkAction(post: Post): SheetAction {
   return {
