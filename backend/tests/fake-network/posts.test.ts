@@ -1,0 +1,52 @@
+import { beforeAll, expect, it } from 'vitest';
+
+import { expectError } from '../support/expect-error.js';
+import { createLike, createPost, createRepost } from '../support/records.js';
+import { fakeNetwork } from '../support/test-backend.js';
+import { createTestAccount, createTestUser } from '../support/test-user.js';
+
+let reader;
+let post;
+
+beforeAll(async () => {
+  reader = await createTestUser();
+  post = await createPost(reader, 'text');
+  const embed = { $type: 'app.bsky.embed.record', record: post };
+  for (const account of [reader, await createTestAccount()]) {
+    await createLike(account, post);
+    await createRepost(account, post);
+    const { uri, cid } = await createPost(account, 'quote', { embed });
+    await reader.api.put(`/bookmarks/${encodeURIComponent(uri)}`).send({ cid });
+  }
+});
+
+function buildPath(route) {
+  return route.replace(':postUri', encodeURIComponent(post.uri));
+}
+
+it.each([
+  ['/posts/:postUri/likes', 'app.bsky.feed.getLikes'],
+  ['/posts/:postUri/reposts', 'app.bsky.feed.getRepostedBy'],
+  ['/posts/:postUri/quotes', 'app.bsky.feed.getQuotes'],
+  ['/bookmarks', 'app.bsky.bookmark.getBookmarks'],
+])('drops only the malformed item from %s', async (route, method) => {
+  fakeNetwork.faults.add({ type: 'malformedItem', method, times: 1 });
+
+  const response = await reader.api.get(buildPath(route));
+
+  expect(response.body.items).toHaveLength(1);
+});
+
+it.each([
+  [{ type: 'disconnect' }, 502, 'UPSTREAM_UNAVAILABLE'],
+  [{ type: 'garbage' }, 502, 'UPSTREAM_UNAVAILABLE'],
+  [{ type: 'rateLimit' }, 429, 'RATE_LIMITED'],
+])('reports a like that meets %o', async (fault, status, code) => {
+  fakeNetwork.faults.add({ ...fault, method: 'com.atproto.repo.createRecord', times: 1 });
+
+  const response = await reader.api
+    .put(buildPath('/posts/:postUri/engagements/like'))
+    .send({ cid: post.cid });
+
+  expectError(response, status, code);
+});
