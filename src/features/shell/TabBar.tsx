@@ -1,10 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { getFocusedRouteNameFromRoute } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useCurrentAccount } from '@/auth/AccountScope';
+import { getUnreadNotificationCountQueryOptions } from '@/api/notifications';
+import { useAccountScope, useCurrentAccount } from '@/auth/AccountScope';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -26,6 +28,8 @@ function openAccountsSheet(): void {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { avatarUrl } = useCurrentAccount();
+  const { api } = useAccountScope();
+  const notificationCount = useQuery(getUnreadNotificationCountQueryOptions(api)).data;
   const selectedRoute = state.routes[state.index];
   const selectedName = selectedRoute?.name;
 
@@ -70,7 +74,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           onPress={() => router.push(getComposerRoute())}
         />
       </View>
-      {renderIconTab('(notifications)')}
+      {renderIconTab('(notifications)', notificationCount)}
       {renderIconTab('(chats)')}
       <TabButton
         label="Profile"
