@@ -1,34 +1,13 @@
 import type { AtUriString } from '@atproto/lex';
-import { app } from '@bsky/sdk/lexicons';
-import { z } from 'zod';
 
-import { LENIENT_RESPONSE } from '../../network/lenient-page.js';
 import type { AccountContext } from '../../shared/context.js';
-import { HttpError } from '../../shared/errors/http-error.js';
-import { hasXrpcErrorName } from '../../shared/errors/xrpc-error.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
-import { parseThreadNode } from './thread-node.js';
+import { fetchThread } from './fetch-thread.js';
 import { mapThread } from './thread.mapper.js';
 import type { Thread, ThreadReplies } from './thread.validation.js';
 
 const MAX_REPLY_DEPTH = 6;
 const MAX_PARENT_COUNT = 80;
-
-const threadgateSchema = z.object({ record: z.object({ hiddenReplies: z.array(z.string()) }) });
-
-async function fetchThreadView(
-  { client }: AccountContext,
-  uri: AtUriString,
-  parentHeight: number,
-): Promise<{ thread: unknown; threadgate?: unknown }> {
-  const params = { uri, parentHeight, depth: MAX_REPLY_DEPTH };
-  try {
-    return await client.call(app.bsky.feed.getPostThread, params, LENIENT_RESPONSE);
-  } catch (error) {
-    if (!hasXrpcErrorName(error, 'NotFound')) throw error;
-    return { thread: app.bsky.feed.defs.notFoundPost.build({ uri, notFound: true }) };
-  }
-}
 
 export async function readThread(
   account: AccountContext,
@@ -36,13 +15,11 @@ export async function readThread(
   maxParentCount = MAX_PARENT_COUNT,
 ): Promise<Thread> {
   const moderation = await loadModerationContext(account);
-  const { thread, threadgate } = await fetchThreadView(account, postUri, maxParentCount);
-  const focused = parseThreadNode(thread, moderation);
-  if (!focused) throw new HttpError(502, 'UPSTREAM_UNAVAILABLE', 'The focused post is malformed');
-
-  const hiddenReplyUris = new Set(
-    threadgateSchema.safeParse(threadgate).data?.record.hiddenReplies,
-  );
+  const { focused, hiddenReplyUris } = await fetchThread(account.client, moderation, {
+    uri: postUri,
+    parentHeight: maxParentCount,
+    depth: MAX_REPLY_DEPTH,
+  });
   return mapThread(focused, { moderation, hiddenReplyUris });
 }
 
