@@ -1,18 +1,40 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 
-import { FollowingFeed } from './following/FollowingFeed';
+import { PinnedFeedPager } from './pinned/PinnedFeedPager';
+
+function HomeHeader(): ReactNode {
+  return (
+    <TabHeader
+      title="Home"
+      leading={<Logo size={27} />}
+      trailing={
+        <>
+          <IconButton
+            icon="time-outline"
+            label="Catch up"
+            onPress={() => router.navigate('/catch-up')}
+          />
+          <IconButton
+            icon="options-outline"
+            label="Manage feeds"
+            onPress={() => router.navigate('/feeds')}
+          />
+        </>
+      }
+    />
+  );
+}
 
 export function HomeScreen(): ReactNode {
   return (
-    <Screen header={<TabHeader title="Home" leading={<Logo size={27} />} />}>
-      <View className="flex-1 border-t border-border">
-        <FollowingFeed />
-      </View>
+    <Screen header={<HomeHeader />}>
+      <PinnedFeedPager />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { CatchUpPeopleScreen as default } from '@/features/feed/catchUp/CatchUpPeopleScreen';

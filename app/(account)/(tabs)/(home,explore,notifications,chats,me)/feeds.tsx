@@ -1,0 +1,1 @@
+export { ManageFeedsScreen as default } from '@/features/feed/pinned/ManageFeedsScreen';
