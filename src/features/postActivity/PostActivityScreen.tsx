@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getPostActorsQueryOptions, getQuotesQueryOptions } from '@/api/posts';
 import { flattenPages } from '@/api/paging';
+import { getPostActorsQueryOptions, getQuotesQueryOptions } from '@/api/posts';
 import { useAccountScope } from '@/auth/AccountScope';
 import { ChipTabs } from '@/components/ChipTabs';
 import { EmptyState } from '@/components/EmptyState';

@@ -16,7 +16,7 @@ export function RepostMark({ reposter }: { reposter: Actor }): ReactNode {
     <Pressable
       role="link"
       onPress={() => openProfile(reposter.did)}
-      className="-mt-2.5 max-w-full flex-row items-center gap-1 self-start pb-1.5 pt-3"
+      className="-mb-1.5 -mt-2.5 min-h-11 max-w-full flex-row items-center gap-1 self-start"
     >
       <Icon name="repeat" size={17} tone="muted" />
       <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">

@@ -57,8 +57,12 @@ function describeContent({ text, embed }: PostContent, moderation?: PostModerati
   ]);
 }
 
-export function describeQuote(post: PostContent, moderation: PostModeration | undefined): string {
-  return `Quoting ${post.author.displayName}: ${describeContent(post, moderation)}`;
+export function describeQuote(
+  post: PostContent,
+  moderation: PostModeration | undefined,
+  prefix = 'Quoting',
+): string {
+  return `${prefix} ${post.author.displayName}: ${describeContent(post, moderation)}`;
 }
 
 export function describeRecord(record: RecordEmbed): string {

@@ -10,13 +10,13 @@ import { showErrorToast } from '@/components/toast';
 import { getWebUrl } from '@/navigation/getWebUrl';
 import { getArchiveThreadRoute, getReportRoute, getSendPostRoute } from '@/navigation/routes';
 
-import { blockActor, muteActor } from '../moderation/actorModeration';
-import { isToggleOn } from '../state/toggles';
-import { translatePost } from '../translation/translatePost';
 import { deleteOwnPost } from './deleteOwnPost';
 import { openQuoteComposer } from './openComposer';
 import { toggleEngagement, toggleThreadMute } from './toggleActions';
 import type { PostContext } from './usePostContext';
+import { blockActor, muteActor } from '../moderation/actorModeration';
+import { isToggleOn } from '../state/toggles';
+import { translatePost } from '../translation/translatePost';
 
 function buildCopyLinkAction(post: Post): SheetAction {
   return {

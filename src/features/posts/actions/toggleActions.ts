@@ -6,8 +6,8 @@ import type { Post } from '@/api/generated/types.gen';
 import type { AccountScope } from '@/auth/AccountScope';
 import { showToast } from '@/components/toast';
 
-import { isToggleOn } from '../state/toggles';
 import { writeToggle } from './writeToggle';
+import { isToggleOn } from '../state/toggles';
 
 export async function toggleEngagement(
   scope: AccountScope,

@@ -6,9 +6,9 @@ import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
-import { openCollection } from '../actions/openCollection';
 import { EmbedCard } from './EmbedCard';
 import { describeCollection } from './embedTexts';
+import { openCollection } from '../actions/openCollection';
 
 const FALLBACK_ICONS = { feed: 'sparkles', list: 'list', starterPack: 'people' } as const;
 

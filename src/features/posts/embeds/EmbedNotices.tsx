@@ -7,8 +7,8 @@ import { Icon } from '@/components/Icon';
 import type { IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
-import { openOnWeb } from '../actions/openOnWeb';
 import { UNAVAILABLE_TEXTS, UNKNOWN_EMBED_TEXT } from './embedTexts';
+import { openOnWeb } from '../actions/openOnWeb';
 
 const UNAVAILABLE_ICONS: Record<UnavailableEmbed['reason'], IconName> = {
   deleted: 'trash-outline',

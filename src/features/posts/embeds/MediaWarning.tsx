@@ -9,8 +9,8 @@ import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 
 import { describeModeration } from '../describeModeration';
-import { revealPost } from '../state/viewState';
 import { getThumbnailUrl } from './getThumbnailUrl';
+import { revealPost } from '../state/viewState';
 
 const BLUR_RADIUS_PT = 60;
 

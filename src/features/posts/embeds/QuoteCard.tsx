@@ -13,17 +13,19 @@ import { describeQuote } from '../accessibility/describePost';
 import { CollapsedPost } from '../CollapsedPost';
 import { PostByline } from '../PostByline';
 import { RichText } from '../RichText';
-import { useDeletedPostUris } from '../state/deletedPosts';
-import { usePostViewState } from '../state/viewState';
 import { EmbedCard } from './EmbedCard';
 import { UnavailableEmbedNotice } from './EmbedNotices';
 import { getThumbnailUrl } from './getThumbnailUrl';
 import { PostMedia } from './PostMedia';
+import { useDeletedPostUris } from '../state/deletedPosts';
+import { usePostViewState } from '../state/viewState';
 
 interface QuoteCardProps {
   post: PostContent;
   /** A compact preview that opens nothing. */
   isInert?: boolean;
+  /** Replaces "Quoting" at the start of the screen reader's label. */
+  labelPrefix?: string;
   /** The post of the surrounding card, whose visibility starts a quoted video. */
   cardUri?: string;
 }
@@ -42,7 +44,12 @@ function QuotePreview({ post }: { post: PostContent }): ReactNode {
   );
 }
 
-export function QuoteCard({ post, isInert = false, cardUri }: QuoteCardProps): ReactNode {
+export function QuoteCard({
+  post,
+  isInert = false,
+  labelPrefix,
+  cardUri,
+}: QuoteCardProps): ReactNode {
   const { moderation } = usePostViewState(post);
   const isDeleted = useDeletedPostUris().has(post.uri);
   const age = formatAge(post.createdAt, useServerTime());
@@ -57,7 +64,7 @@ export function QuoteCard({ post, isInert = false, cardUri }: QuoteCardProps): R
 
   return (
     <EmbedCard
-      label={describeQuote(post, moderation)}
+      label={describeQuote(post, moderation, labelPrefix)}
       isInert={isInert}
       onPress={() => router.push(getThreadRoute(post.uri))}
       className="gap-1 px-3 py-2.5"

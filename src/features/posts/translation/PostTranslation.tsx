@@ -7,11 +7,11 @@ import { Icon } from '@/components/Icon';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 
+import { getTranslationHeading } from './describeTranslation';
+import { translatePost } from './translatePost';
 import { usePostContext } from '../actions/usePostContext';
 import { setTranslation } from '../state/viewState';
 import type { TranslationState } from '../state/viewState';
-import { getTranslationHeading } from './describeTranslation';
-import { translatePost } from './translatePost';
 
 interface PostTranslationProps {
   post: Post;

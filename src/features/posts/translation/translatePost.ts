@@ -6,10 +6,10 @@ import { memoizeByDevice } from '@/storage/instanceCache';
 import { getSettingsStore } from '@/storage/settings';
 import { getLanguageCode } from '@/utils/languages';
 
+import { describeTranslation } from './describeTranslation';
 import type { PostContext } from '../actions/usePostContext';
 import { getTranslation, setTranslation } from '../state/viewState';
 import type { TranslationState } from '../state/viewState';
-import { describeTranslation } from './describeTranslation';
 
 /** `getLocales` is a native call, which is too slow to make for each row. */
 const getDeviceLanguage = memoizeByDevice(() => getLocales()[0].languageCode ?? 'en');
