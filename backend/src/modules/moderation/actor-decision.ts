@@ -1,5 +1,6 @@
 import { moderateProfile } from '@bsky/sdk/moderation';
 
+import { getLabelName } from './label-name.js';
 import type { ModerationContext } from './moderation-context.js';
 
 /** A basic, full, detailed or chat profile view. */
@@ -27,4 +28,12 @@ export function decideActor(view: ProfileView, context: ModerationContext): Acto
     areImagesHidden:
       !decision.isMe && decision.ui('avatar').blurs.some(({ type }) => type === 'label'),
   };
+}
+
+/** Returns the names of the labels on an account and its profile, except those turned off. */
+export function listLabelNames(view: ProfileView, context: ModerationContext): string[] {
+  const names = moderateProfile(view, context.labelOptions).causes.flatMap((cause) =>
+    cause.type === 'label' ? getLabelName(cause.labelDef) : [],
+  );
+  return [...new Set(names)];
 }

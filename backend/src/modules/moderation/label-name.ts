@@ -2,18 +2,31 @@ import type { InterpretedLabelValueDefinition } from '@bsky/sdk/moderation';
 
 import { stripBidiControls } from '../rich-text/bidi-controls.js';
 
-/** The network's global labels, whose definitions carry no name. */
-const GLOBAL_LABEL_NAMES = new Map([
-  ['!hide', 'Hidden by moderators'],
-  ['!warn', 'Content warning'],
-  ['porn', 'Adult content'],
-  ['sexual', 'Sexually suggestive'],
-  ['nudity', 'Nudity'],
-  ['graphic-media', 'Graphic media'],
-  ['gore', 'Graphic media'],
+interface LabelText {
+  name: string;
+  description?: string;
+}
+
+/** The network's global labels, whose definitions carry no text. */
+const GLOBAL_LABEL_TEXTS = new Map<string, LabelText>([
+  ['!hide', { name: 'Hidden by moderators' }],
+  ['!warn', { name: 'Content warning' }],
+  ['porn', { name: 'Adult content', description: 'Explicit sexual images.' }],
+  ['sexual', { name: 'Sexually suggestive', description: 'Suggestive images without nudity.' }],
+  ['nudity', { name: 'Nudity', description: 'Non-sexual nudity, such as in art.' }],
+  ['graphic-media', { name: 'Graphic media', description: 'Violent or disturbing images.' }],
+  ['gore', { name: 'Graphic media' }],
 ]);
 
-export function getLabelName({ identifier, locales }: InterpretedLabelValueDefinition): string {
+function getLabelText({ identifier, locales }: InterpretedLabelValueDefinition): LabelText {
   const locale = locales.find(({ lang }) => lang.startsWith('en')) ?? locales[0];
-  return stripBidiControls(locale?.name ?? GLOBAL_LABEL_NAMES.get(identifier) ?? identifier);
+  return locale ?? GLOBAL_LABEL_TEXTS.get(identifier) ?? { name: identifier };
+}
+
+export function getLabelName(definition: InterpretedLabelValueDefinition): string {
+  return stripBidiControls(getLabelText(definition).name);
+}
+
+export function getLabelDescription(definition: InterpretedLabelValueDefinition): string {
+  return getLabelText(definition).description ?? '';
 }

@@ -78,7 +78,10 @@ export function buildModerationContext(sources: ModerationSources): ModerationCo
   };
 }
 
-async function fetchLabelers(account: AccountContext, dids: DidString[]): Promise<LabelerView[]> {
+export async function fetchLabelers(
+  account: AccountContext,
+  dids: DidString[],
+): Promise<LabelerView[]> {
   const { views } = await account.client.call(
     app.bsky.labeler.getServices,
     { dids, detailed: true },

@@ -18,7 +18,7 @@ interface MutedWordSubject {
   isAuthorFollowed: boolean;
 }
 
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
