@@ -27,14 +27,21 @@ const CurrentAccountContext = createContext<Account | null>(null);
 const getScopeCache = memoizeByAccount((): { scope?: AccountScope } => ({}));
 
 function createAccountScope({ backend, secureStorage }: DeviceServices, did: string): AccountScope {
+  const cache = getScopeCache(did);
+  // Signing out clears the cache. A response that arrives afterwards must store nothing.
+  const isSignedOut = (): boolean => getScopeCache(did) !== cache;
+
   const api = createApiClient({
     backend,
     readTokens: () => readTokens(secureStorage, did),
     onSessionRefreshed: async (session) => {
+      if (isSignedOut()) return;
       await writeTokens(secureStorage, did, session);
       updateAccount(did, session.account);
     },
-    onSessionRevoked: () => updateAccount(did, { isSessionRevoked: true }),
+    onSessionRevoked: () => {
+      if (!isSignedOut()) updateAccount(did, { isSessionRevoked: true });
+    },
   });
   return { did, api, queryClient: createQueryClient() };
 }

@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 
 import type { SessionAccount } from '@/api/generated/types.gen';
 import { zSessionAccount } from '@/api/generated/zod.gen';
-import { memoizeByDevice } from '@/storage/instanceCache';
+import { allowAccountWrites } from '@/storage/deviceStorage';
+import { clearInstances, memoizeByDevice } from '@/storage/instanceCache';
 import { createPersistedStore } from '@/storage/persistedStore';
 
 const accountSchema = zSessionAccount.extend({
@@ -53,6 +54,9 @@ export function addAccount(account: SessionAccount): void {
     updateAccount(account.did, { ...account, isSessionRevoked: false });
     return;
   }
+  // Work that outlived an earlier sign-out may have created instances again.
+  clearInstances(account.did);
+  allowAccountWrites(account.did);
   const addedAt = new Date().toISOString();
   setAccounts([
     ...getAccounts(),
@@ -62,4 +66,14 @@ export function addAccount(account: SessionAccount): void {
 
 export function activateAccount(did: string): void {
   setAccounts(getAccounts().map((account) => ({ ...account, isActive: account.did === did })));
+}
+
+/** If `did` was active, another account takes over: one with a session, if there is one. */
+export function removeAccount(did: string): void {
+  const accounts = getAccounts().filter((account) => account.did !== did);
+  const activeAccount =
+    accounts.find(({ isActive }) => isActive) ??
+    accounts.find(({ isSessionRevoked }) => !isSessionRevoked) ??
+    accounts[0];
+  setAccounts(accounts.map((account) => ({ ...account, isActive: account === activeAccount })));
 }

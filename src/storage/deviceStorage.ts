@@ -7,6 +7,9 @@ const CACHE_KEY_SEGMENT = '/cache/';
 /** A copy of AsyncStorage, least recently written first, which makes reads synchronous. */
 const items = new Map<string, string>();
 
+/** Unmounting a screen or a late response can write after its account has signed out. */
+const removedDids = new Set<string>();
+
 export function buildAccountKey(did: string, name: string): string {
   return `${did}/${name}`;
 }
@@ -19,6 +22,7 @@ export function buildCacheKey(did: string, name: string): string {
 /** Must settle before the first `readItem`. */
 export async function loadDeviceStorage(): Promise<void> {
   items.clear();
+  removedDids.clear();
   const keys = await AsyncStorage.getAllKeys();
   // One read per key, so that an unreadable value costs only that value.
   await Promise.allSettled(
@@ -35,6 +39,7 @@ export function readItem(key: string): string | undefined {
 
 /** Rejects if the device is still full after every cache has been evicted. */
 export async function writeItem(key: string, value: string): Promise<void> {
+  if ([...removedDids].some((did) => isAccountKey(key, did))) return;
   items.delete(key);
   items.set(key, value);
   try {
@@ -47,8 +52,18 @@ export async function writeItem(key: string, value: string): Promise<void> {
   await evictCaches(MAX_CACHE_CHARACTERS);
 }
 
+/** Also discards the account's later writes, until `allowAccountWrites`. */
 export async function removeAccountItems(did: string): Promise<void> {
-  await removeItems([...items.keys()].filter((key) => key.startsWith(buildAccountKey(did, ''))));
+  removedDids.add(did);
+  await removeItems([...items.keys()].filter((key) => isAccountKey(key, did)));
+}
+
+export function allowAccountWrites(did: string): void {
+  removedDids.delete(did);
+}
+
+function isAccountKey(key: string, did: string): boolean {
+  return key.startsWith(buildAccountKey(did, ''));
 }
 
 async function evictCaches(maxCharacters: number): Promise<void> {

@@ -5,7 +5,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccounts } from '@/auth/accounts';
+import type { Account } from '@/auth/accounts';
+import { useSignOut } from '@/auth/useSignOut';
 import { useSwitchAccount } from '@/auth/useSwitchAccount';
+import { Button } from '@/components/Button';
 import { FormScrollView } from '@/components/FormScrollView';
 import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
@@ -13,6 +16,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { confirmSignOut } from './confirmSignOut';
 import { SignInForm } from './SignInForm';
 
 /** Shown only if there is a signed-in account to return to. */
@@ -26,6 +30,24 @@ function CloseButton(): ReactNode {
       icon="close"
       label="Close"
       onPress={() => (router.canGoBack() ? router.back() : switchAccount(signedInAccount.did))}
+    />
+  );
+}
+
+function SignOutButton({ account }: { account: Account }): ReactNode {
+  const signOut = useSignOut();
+
+  async function handlePress(): Promise<void> {
+    if (await confirmSignOut(account)) await signOut(account.did);
+  }
+
+  return (
+    <Button
+      variant="plain"
+      icon="log-out-outline"
+      label="Sign out"
+      onPress={() => void handlePress()}
+      className="mt-2"
     />
   );
 }
@@ -63,6 +85,7 @@ export function SignInScreen({ revokedDid, onSignedIn }: SignInScreenProps): Rea
               : 'Sign in to Dogear with your Bluesky account.'}
           </Text>
           <SignInForm revokedAccount={revokedAccount} onSignedIn={onSignedIn} />
+          {revokedAccount && <SignOutButton account={revokedAccount} />}
         </View>
       </FormScrollView>
     </LinearGradient>

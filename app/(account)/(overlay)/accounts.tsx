@@ -1,0 +1,1 @@
+export { AccountsSheet as default } from '@/features/accounts/AccountsSheet';
