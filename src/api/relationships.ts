@@ -1,5 +1,3 @@
-import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
-
 import type { ApiClient } from './client';
 import type {
   ActorPage,
@@ -8,7 +6,8 @@ import type {
   RestrictionType,
 } from './generated/types.gen';
 import { zActorPage, zRelationship } from './generated/zod.gen';
-import { cursorPagingOptions } from './paging';
+import { buildPagedQueryOptions } from './pagedQuery';
+import type { PagedQueryOptions } from './pagedQuery';
 
 export interface RelationshipChange {
   type: RelationshipType;
@@ -27,20 +26,8 @@ export function sendRelationshipChange(
 export function getRestrictedActorsQueryOptions(
   api: ApiClient,
   type: RestrictionType,
-): UseInfiniteQueryOptions<
-  ActorPage,
-  Error,
-  InfiniteData<ActorPage>,
-  QueryKey,
-  string | undefined
-> {
-  const path = `/relationships/${type}`;
-  return {
-    ...cursorPagingOptions,
-    queryKey: ['restrictedActors', type],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.request({ path, query: { cursor }, schema: zActorPage, signal }),
-    // A row stays after its restriction is lifted, so that it can be restored, until the next visit.
-    gcTime: 0,
-  };
+): PagedQueryOptions<ActorPage> {
+  const request = { path: `/relationships/${type}`, schema: zActorPage };
+  // A row stays after its restriction is lifted, so that it can be restored, until the next visit.
+  return { ...buildPagedQueryOptions(api, ['restrictedActors', type], request), gcTime: 0 };
 }

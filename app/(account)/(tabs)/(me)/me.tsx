@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+export { OwnProfileScreen as default } from '@/features/profile/OwnProfileScreen';

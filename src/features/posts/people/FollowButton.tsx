@@ -8,8 +8,8 @@ import { changeRelationship, useRelationship } from './relationships';
 
 interface FollowButtonProps {
   actor: ActorSummary;
-  /** See `useRelationship`. */
-  fetchedAtMs?: number;
+  /** True if `actor.relationship` is already the result of `useRelationship`. */
+  isRelationshipCurrent?: boolean;
 }
 
 function getLabel({ isFollowing, isFollowedBy }: Relationship): string {
@@ -18,9 +18,10 @@ function getLabel({ isFollowing, isFollowedBy }: Relationship): string {
 }
 
 /** Renders nothing for the signed-in account, or if either account blocks the other. */
-export function FollowButton({ actor, fetchedAtMs }: FollowButtonProps): ReactNode {
+export function FollowButton({ actor, isRelationshipCurrent }: FollowButtonProps): ReactNode {
   const scope = useAccountScope();
-  const relationship = useRelationship(actor, fetchedAtMs);
+  const localRelationship = useRelationship(actor);
+  const relationship = isRelationshipCurrent ? actor.relationship : localRelationship;
   const { isFollowing, isBlocking, isBlockedBy } = relationship;
   if (actor.did === scope.did || isBlocking || isBlockedBy) return null;
 

@@ -1,0 +1,1 @@
+export { MuteWordScreen as default } from '@/features/moderation/mutedWords/MuteWordScreen';

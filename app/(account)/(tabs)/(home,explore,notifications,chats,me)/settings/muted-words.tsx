@@ -1,0 +1,1 @@
+export { MutedWordsScreen as default } from '@/features/moderation/mutedWords/MutedWordsScreen';

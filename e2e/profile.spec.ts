@@ -1,0 +1,97 @@
+import path from 'node:path';
+
+import { getProfileTab } from './support/accounts';
+import { signIn } from './support/app';
+import { ROOT_DIRECTORY } from './support/environment';
+import { createPost, createUser } from './support/network';
+import { expect, test } from './support/test';
+import { createNumberedPosts } from './support/timeline';
+
+test('following an account adds the user to its followers', async ({ page }) => {
+  const [user, target] = await Promise.all([createUser(), createUser('Ash')]);
+  await signIn(page, user);
+  await page.goto(`/profile/${target.handle}`);
+
+  await page.getByRole('button', { name: 'Follow Ash' }).click();
+  await page.getByRole('button', { name: '1 Follower' }).click();
+
+  await expect(page.getByRole('button', { name: user.handle })).toBeVisible();
+});
+
+test("a block hides the account's posts until it is lifted", async ({ page }) => {
+  const [user, target] = await Promise.all([createUser(), createUser('Ash')]);
+  await createPost(target, 'A post');
+  await signIn(page, user);
+  await page.goto(`/profile/${target.handle}`);
+
+  await page.getByRole('button', { name: 'Profile options' }).click();
+  await page.getByRole('button', { name: 'Block account' }).click();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByText(`Blocked @${target.handle}`)).toBeVisible();
+  await expect(page.getByRole('article')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Unblock' }).click();
+  await expect(page.getByRole('article')).toBeVisible();
+});
+
+test.describe('with touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a swipe changes the tab and leaves the pinned tabs in place', async ({ page, context }) => {
+    const user = await createUser();
+    await createNumberedPosts(user, 1, 25);
+    await signIn(page, user);
+    await getProfileTab(page).click();
+    await page.getByTestId('profile-list').getByRole('article').first().hover();
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByRole('button', { name: 'Edit profile' })).not.toBeInViewport();
+    const repliesTab = page.getByRole('tab', { name: 'Replies' });
+    await expect(repliesTab).toBeInViewport();
+    const { y: pinnedTop } = await repliesTab.boundingBox();
+
+    const session = await context.newCDPSession(page);
+    for (const [index, x] of [320, 280, 240, 180, 120, 60].entries()) {
+      const type = index === 0 ? 'touchStart' : 'touchMove';
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: 500 }] });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expect(page.getByText('No replies yet')).toBeInViewport();
+    await expect.poll(async () => (await repliesTab.boundingBox()).y).toBeCloseTo(pinnedTop, 0);
+  });
+});
+
+test.describe('Edit profile', () => {
+  test.beforeEach(async ({ page }) => {
+    await signIn(page, await createUser());
+    await getProfileTab(page).click();
+    await page.getByRole('button', { name: 'Edit profile' }).click();
+    await page.getByLabel('Display name').fill('Robin Hale');
+  });
+
+  test('saves a name and a banner', async ({ page }) => {
+    await page.getByRole('button', { name: 'Change banner' }).click();
+    const fileChooser = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Choose a photo' }).click();
+    await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
+    await expect(page.getByRole('button', { name: 'Change banner' }).locator('img')).toBeVisible();
+
+    await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+    await expect(page.getByRole('heading', { name: 'Robin Hale' })).toBeVisible();
+    const banner = page.getByRole('button', { name: 'View banner' }).locator('img');
+    await expect
+      .poll(() => banner.evaluate((image) => image.naturalWidth / image.naturalHeight))
+      .toBeCloseTo(3, 1);
+  });
+
+  test('asks before it discards an edit', async ({ page }) => {
+    await page.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await expect(page.getByLabel('Display name')).toHaveValue('Robin Hale');
+
+    await page.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('button', { name: 'Discard' }).click();
+    await expect(page.getByRole('heading', { name: 'Robin Vale' })).toBeVisible();
+  });
+});

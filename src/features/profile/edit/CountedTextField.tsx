@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
+
+import { FormField } from '@/components/FormField';
+import { Text } from '@/components/Text';
+import type { TextInputProps } from '@/components/TextInput';
+import { countGraphemes } from '@/utils/countGraphemes';
+
+import { MAX_GRAPHEME_COUNTS } from './profileForm';
+import type { ProfileFormValues } from './profileForm';
+
+interface CountedTextFieldProps extends TextInputProps {
+  control: Control<ProfileFormValues>;
+  name: keyof typeof MAX_GRAPHEME_COUNTS;
+  label: string;
+}
+
+export function CountedTextField(props: CountedTextFieldProps): ReactNode {
+  const count = countGraphemes(useWatch({ control: props.control, name: props.name }).trim());
+  const maxCount = MAX_GRAPHEME_COUNTS[props.name];
+
+  const counter = (
+    <Text variant="caption" tone={count > maxCount ? 'danger' : 'muted'}>
+      {count}/{maxCount}
+    </Text>
+  );
+  return <FormField labelAccessory={counter} {...props} />;
+}
