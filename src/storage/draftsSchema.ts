@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { zContentWarning, zInteractionSettings } from '@/api/generated/zod.gen';
 
+import { buildLenientListSchema } from './buildLenientListSchema';
+
 const mediaAttachmentSchema = z.object({
   kind: z.enum(['image', 'video', 'gif']),
   /** Names a file of the `DraftFiles` service. */
@@ -40,12 +42,7 @@ const draftSchema = z.object({
   firstAttempt: z.object({ recordKey: z.string(), draftUpdatedAt: z.string() }).optional(),
 });
 
-/** A corrupt entry costs only that draft. */
-export const draftListSchema = z.object({
-  drafts: z
-    .array(z.unknown())
-    .transform((entries) => entries.flatMap((entry) => draftSchema.safeParse(entry).data ?? [])),
-});
+export const draftListSchema = z.object({ drafts: buildLenientListSchema(draftSchema) });
 
 export type MediaAttachment = z.infer<typeof mediaAttachmentSchema>;
 export type DraftPost = z.infer<typeof draftPostSchema>;

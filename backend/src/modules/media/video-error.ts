@@ -4,6 +4,7 @@ import { HttpError } from '../../shared/errors/http-error.js';
 const CODES_BY_REASON = new Map<string | undefined, ErrorCode>([
   ['unconfirmed_email', 'EMAIL_UNCONFIRMED'],
   ['DailyLimitExceeded', 'VIDEO_QUOTA_EXCEEDED'],
+  ['RateLimitExceeded', 'RATE_LIMITED'],
   ['TooManyOpenUploads', 'RATE_LIMITED'],
   ['UnsupportedContentType', 'UNSUPPORTED_MEDIA_TYPE'],
   ['UploadForbidden', 'FORBIDDEN'],

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { getLinkCardQueryOptions } from '@/api/publishing';
 import { useAccountScope } from '@/auth/AccountScope';
@@ -14,9 +13,5 @@ export function LinkCardPreview({ url }: { url: string }): ReactNode {
   const { data: link, isLoading } = useQuery(getLinkCardQueryOptions(api, url));
 
   if (isLoading) return <EmbedSkeleton />;
-  return (
-    <View className="rounded-card bg-background">
-      <LinkCard link={link ?? { type: 'link', uri: url, title: '', description: '' }} isInert />
-    </View>
-  );
+  return <LinkCard link={link ?? { type: 'link', uri: url, title: '', description: '' }} isInert />;
 }

@@ -48,9 +48,7 @@ export function TargetPost({ uri, relation }: TargetPostProps): ReactNode {
   const restriction = findRestriction(post, relation);
   return (
     <View className="gap-2">
-      <View className="rounded-card bg-background">
-        <QuoteCard post={post} isInert />
-      </View>
+      <QuoteCard post={post} isInert />
       {restriction && <InlineError message={getErrorMessage(restriction)} />}
     </View>
   );
