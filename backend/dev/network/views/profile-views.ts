@@ -1,6 +1,7 @@
 import type { app } from '@bsky/sdk/lexicons';
 
 import { buildImageUrl } from '../cdn/cdn-urls.js';
+import { findChatDeclaration } from '../chat/chat-declaration.js';
 import type { Account } from '../state/account-store.js';
 import type { NetworkState } from '../state/network-state.js';
 import type { RecordOf } from '../state/stored-record.js';
@@ -29,6 +30,7 @@ export function buildProfileViewBasic(context: ViewContext, did: string): Profil
     pronouns,
     avatar: avatar && buildImageUrl(context.state, 'avatar', avatar),
     createdAt,
+    associated: { chat: findChatDeclaration(context.state, account.did) },
     viewer: buildActorViewerState(context, did),
     labels: [
       ...listLabelerLabels(context, did),
