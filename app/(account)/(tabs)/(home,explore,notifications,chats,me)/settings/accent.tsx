@@ -1,0 +1,1 @@
+export { CustomAccentScreen as default } from '@/features/settings/appearance/CustomAccentScreen';
