@@ -28,8 +28,8 @@ export function isDeletedAccount({ handle }: ChatProfile): boolean {
   return handle === DELETED_ACCOUNT_HANDLE;
 }
 
-export function isGroupOwner(profile: ChatProfile | undefined): boolean {
-  return chat.bsky.actor.defs.groupConvoMember.ifMatches(profile?.kind)?.role === 'owner';
+export function isGroupOwner({ kind }: ChatProfile): boolean {
+  return chat.bsky.actor.defs.groupConvoMember.ifMatches(kind)?.role === 'owner';
 }
 
 export function mapChatActor(profile: ChatProfile, moderation: ModerationContext): Actor {

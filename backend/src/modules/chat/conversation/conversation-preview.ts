@@ -17,7 +17,8 @@ interface Activity {
 function findShortName(did: string, view: ConvoView, context: ChatContext): string | undefined {
   if (did === context.moderation.viewerDid) return 'You';
   if (!groupConvo.matches(view.kind)) return undefined;
-  const [firstName] = findChatActor(did, context)?.displayName.split(' ') ?? [];
+  const words = findChatActor(did, context)?.displayName.split(' ') ?? [];
+  const firstName = words.find((word) => !word.endsWith('.')) ?? words[0];
   return firstName && isolateText(firstName);
 }
 

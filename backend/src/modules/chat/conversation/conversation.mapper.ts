@@ -16,13 +16,15 @@ type KindFields = Pick<Conversation, 'name' | 'group' | 'restriction'>;
 
 function mapGroupFields(view: chat.bsky.convo.defs.GroupConvo, context: ChatContext): KindFields {
   const { name, memberCount, memberLimit, lockStatus, joinLink } = view;
+  const ownerDid = [...context.profilesByDid.values()].find(isGroupOwner)?.did;
   return {
     name: stripBidiControls(name),
     restriction: lockStatus === 'unlocked' ? undefined : 'locked',
     group: {
       memberCount,
       memberLimit,
-      isOwner: isGroupOwner(context.profilesByDid.get(context.moderation.viewerDid)),
+      ownerDid,
+      isOwner: ownerDid === context.moderation.viewerDid,
       inviteCode: joinLink?.enabledStatus === 'enabled' ? joinLink.code : undefined,
     },
   };

@@ -10,6 +10,7 @@ const groupSchema = z
   .object({
     memberCount: z.number(),
     memberLimit: z.number(),
+    ownerDid: z.string().optional().describe('Absent once the owner has left'),
     isOwner: z.boolean(),
     inviteCode: z.string().optional().describe('Set while the invite link is enabled'),
   })
