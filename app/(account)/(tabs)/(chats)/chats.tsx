@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+export { ChatListScreen as default } from '@/features/chat/ChatListScreen';

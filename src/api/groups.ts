@@ -1,0 +1,62 @@
+import type { ApiClient } from './client';
+import { getConversationKey } from './conversations';
+import type {
+  Conversation,
+  GroupMemberPage,
+  GroupName,
+  NewGroup,
+  NewMembers,
+} from './generated/types.gen';
+import { zConversation, zGroupMemberPage } from './generated/zod.gen';
+import { buildPagedQueryOptions } from './pagedQuery';
+import type { PagedQueryOptions } from './pagedQuery';
+
+function getPath(convoId: string): string {
+  return `/groups/${encodeURIComponent(convoId)}`;
+}
+
+/** `memberCount` is part of the key, so that the list reloads when someone joins or leaves. */
+export function getMembersQueryOptions(
+  api: ApiClient,
+  convoId: string,
+  memberCount: number,
+): PagedQueryOptions<GroupMemberPage> {
+  const queryKey = [...getConversationKey(convoId), 'members', memberCount];
+  const request = { path: `${getPath(convoId)}/members`, schema: zGroupMemberPage };
+  return { ...buildPagedQueryOptions(api, queryKey, request), gcTime: 0 };
+}
+
+export function createGroup(api: ApiClient, body: NewGroup): Promise<Conversation> {
+  return api.request({ method: 'POST', path: '/groups', body, schema: zConversation });
+}
+
+export function renameGroup(
+  api: ApiClient,
+  convoId: string,
+  body: GroupName,
+): Promise<Conversation> {
+  return api.request({ method: 'PATCH', path: getPath(convoId), body, schema: zConversation });
+}
+
+export function addMembers(
+  api: ApiClient,
+  convoId: string,
+  body: NewMembers,
+): Promise<Conversation> {
+  const path = `${getPath(convoId)}/members`;
+  return api.request({ method: 'POST', path, body, schema: zConversation });
+}
+
+export function removeMember(api: ApiClient, convoId: string, did: string): Promise<Conversation> {
+  const path = `${getPath(convoId)}/members/${encodeURIComponent(did)}`;
+  return api.request({ method: 'DELETE', path, schema: zConversation });
+}
+
+export function setInviteLinkEnabled(
+  api: ApiClient,
+  convoId: string,
+  isEnabled: boolean,
+): Promise<Conversation> {
+  const method = isEnabled ? 'POST' : 'DELETE';
+  return api.request({ method, path: `${getPath(convoId)}/invite-link`, schema: zConversation });
+}

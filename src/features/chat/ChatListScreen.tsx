@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+
+import { useCurrentAccount } from '@/auth/AccountScope';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { TabHeader } from '@/components/TabHeader';
+
+import { ChatAccessGate } from './ChatAccessGate';
+import { ConversationList } from './list/ConversationList';
+import type { ConversationSelectionProps } from './list/ConversationList';
+import { filterConversations } from './list/filterConversations';
+import { RequestsRow } from './list/RequestsRow';
+import { useConversations } from './list/useConversations';
+
+function openNewChat(): void {
+  router.push('/messages/new');
+}
+
+export function ChatListScreen(selectionProps: ConversationSelectionProps): ReactNode {
+  const { hasChatAccess } = useCurrentAccount();
+  const { query, conversations } = useConversations('accepted');
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText.trim() !== '';
+  const newChatButton = <IconButton icon="create-outline" label="New chat" onPress={openNewChat} />;
+
+  return (
+    <Screen header={<TabHeader title="Chats" trailing={hasChatAccess && newChatButton} />}>
+      <ChatAccessGate>
+        <SearchField placeholder="Search chats" value={searchText} onChangeText={setSearchText} />
+        <ConversationList
+          {...selectionProps}
+          query={query}
+          conversations={filterConversations(conversations, searchText)}
+          header={isSearching ? undefined : <RequestsRow />}
+          emptyState={
+            <EmptyState
+              icon={isSearching ? 'search-outline' : 'chatbubbles-outline'}
+              title={isSearching ? 'No matching chats' : 'No chats yet'}
+              message={
+                isSearching
+                  ? 'Try another name, or start a new chat.'
+                  : 'Message one person, or start a group.'
+              }
+              action={{ label: 'Start a chat', onPress: openNewChat }}
+            />
+          }
+        />
+      </ChatAccessGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { Actor } from '@/api/generated/types.gen';
+import { createGroup } from '@/api/groups';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/FormField';
+import { StackHeader } from '@/components/StackHeader';
+import { useFormExit } from '@/hooks/useFormExit';
+
+import { openConversation } from '../chatRoutes';
+import { ChatScreenFrame } from '../ChatScreenFrame';
+import { useConversationMutation } from '../useConversationMutation';
+import { MemberPicker } from './MemberPicker';
+import { showMemberErrorToast } from './showMemberErrorToast';
+import { useGroupNameForm } from './useGroupNameForm';
+
+export function NewGroupScreen(): ReactNode {
+  const form = useGroupNameForm('');
+  const [selectedActors, setSelectedActors] = useState<Actor[]>([]);
+  const creation = useConversationMutation(createGroup, showMemberErrorToast);
+  const memberDids = selectedActors.map(({ did }) => did);
+
+  const { isDirty } = useFormState({ control: form.control });
+  useFormExit({ hasChanges: isDirty || memberDids.length > 0, isSubmitted: creation.isSuccess });
+  useEffect(() => {
+    if (creation.data) openConversation(creation.data);
+  }, [creation.data]);
+
+  const createButton = (
+    <Button
+      label="Create"
+      size="small"
+      disabled={memberDids.length === 0}
+      isLoading={creation.isPending}
+      onPress={form.handleSubmit(({ name }) => creation.mutate({ name, memberDids }))}
+    />
+  );
+
+  return (
+    <ChatScreenFrame header={<StackHeader title="New group" trailing={createButton} />}>
+      <View className="px-4 pt-3">
+        <FormField control={form.control} name="name" label="Group name" />
+      </View>
+      <MemberPicker selectedActors={selectedActors} onChange={setSelectedActors} />
+    </ChatScreenFrame>
+  );
+}

@@ -1,0 +1,61 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Conversation } from '@/api/generated/types.gen';
+import { PagedList } from '@/components/PagedList';
+import { ActorListSkeleton } from '@/components/Skeleton';
+
+import { openConversation } from '../chatRoutes';
+import { useConversationMenu } from '../useConversationMenu';
+import { ConversationRow } from './ConversationRow';
+import type { ConversationsState } from './useConversations';
+
+export interface ConversationSelectionProps {
+  /** The chat that is open beside the list. */
+  selectedConvoId?: string;
+  /** Defaults to opening the chat as a screen. */
+  onSelect?: (conversation: Conversation) => void;
+}
+
+interface ConversationListProps extends ConversationsState, ConversationSelectionProps {
+  header?: ReactElement;
+  emptyState: ReactElement;
+}
+
+export function ConversationList({
+  query,
+  conversations,
+  selectedConvoId,
+  onSelect = openConversation,
+  header,
+  emptyState,
+}: ConversationListProps): ReactNode {
+  const showMenu = useConversationMenu();
+  const listRef = useRef<LegendListRef>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <PagedList
+      ref={listRef}
+      query={query}
+      items={conversations}
+      extraData={selectedConvoId}
+      keyExtractor={({ id }) => id}
+      renderItem={(conversation) => (
+        <ConversationRow
+          conversation={conversation}
+          isSelected={conversation.id === selectedConvoId}
+          onPress={onSelect}
+          onShowMenu={showMenu}
+        />
+      )}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={header}
+      skeleton={<ActorListSkeleton />}
+      emptyState={emptyState}
+      endMessage=""
+    />
+  );
+}
