@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AccountGate } from '@/features/accounts/AccountGate';
+import { ChatSync } from '@/features/chat/ChatSync';
 import { useAlertTaps } from '@/features/notifications/push/useAlertTaps';
 import { usePushRegistrationRefresh } from '@/features/notifications/push/usePushRegistrationRefresh';
 import { useLiveUnreadCount } from '@/features/notifications/useLiveUnreadCount';
@@ -30,6 +31,7 @@ export default function AccountLayout(): ReactNode {
       <AccountGate>
         <AccountStack />
         <AccountListeners />
+        <ChatSync />
       </AccountGate>
     </>
   );

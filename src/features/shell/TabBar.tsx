@@ -26,7 +26,11 @@ function openAccountsSheet(): void {
   router.push('/accounts');
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabBarProps extends BottomTabBarProps {
+  unreadChatCount: number;
+}
+
+export function TabBar({ state, navigation, insets, unreadChatCount }: TabBarProps): ReactNode {
   const { avatarUrl } = useCurrentAccount();
   const { api } = useAccountScope();
   const notificationCount = useQuery(getUnreadNotificationCountQueryOptions(api)).data;
@@ -75,7 +79,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         />
       </View>
       {renderIconTab('(notifications)', notificationCount)}
-      {renderIconTab('(chats)')}
+      {renderIconTab('(chats)', unreadChatCount)}
       <TabButton
         label="Profile"
         isSelected={selectedName === '(me)'}

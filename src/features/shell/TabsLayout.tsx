@@ -5,14 +5,14 @@ import { useLayoutMode } from '@/hooks/useLayoutMode';
 
 import { TabBar } from './TabBar';
 
-export function TabsLayout(): ReactNode {
+export function TabsLayout({ unreadChatCount }: { unreadChatCount: number }): ReactNode {
   const tabBarPosition = useLayoutMode() === 'compact' ? 'bottom' : 'left';
 
   return (
     <Tabs
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false, tabBarPosition }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <TabBar {...props} unreadChatCount={unreadChatCount} />}
     />
   );
 }
