@@ -1,4 +1,8 @@
-export { TabStack as default } from '@/features/shell/TabStack';
+import type { ReactNode } from 'react';
+
+import { ChatListPane } from '@/features/chat/ChatListPane';
+import { HomeScreen } from '@/features/feed/HomeScreen';
+import { TabStack } from '@/features/shell/TabStack';
 
 // Each tab's first screen stays below a screen that a link opens at launch.
 export const unstable_settings = {
@@ -8,3 +12,9 @@ export const unstable_settings = {
   chats: { anchor: 'chats' },
   me: { anchor: 'me' },
 };
+
+export default function TabStackLayout({ segment }: { segment: string }): ReactNode {
+  if (segment === '(home)') return <TabStack listPane={<HomeScreen />} />;
+  if (segment === '(chats)') return <TabStack listPane={<ChatListPane />} />;
+  return <TabStack />;
+}
