@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useAccountScope } from '@/auth/AccountScope';
+import { useAccountScope, useCurrentAccount } from '@/auth/AccountScope';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -14,6 +14,8 @@ export function useRealtimeConnection(): void {
   const connection = getRealtimeConnection(useAccountScope());
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
+  // It changes when the user signs in again with another password, which starts a new session.
+  const { hasChatAccess } = useCurrentAccount();
 
   useEffect(() => {
     if (!isOnline || !isForeground) return undefined;
@@ -26,5 +28,5 @@ export function useRealtimeConnection(): void {
       clearTimeout(timer);
       stopConnection?.();
     };
-  }, [connection, isOnline, isForeground]);
+  }, [connection, isOnline, isForeground, hasChatAccess]);
 }

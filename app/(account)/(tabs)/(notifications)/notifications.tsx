@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+export { NotificationsScreen as default } from '@/features/notifications/NotificationsScreen';

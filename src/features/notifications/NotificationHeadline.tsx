@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Span, Text } from '@/components/Text';
+
+import { describeAction } from './describeGroup';
+import type { NotificationGroup } from './groupNotifications';
+
+interface NotificationHeadlineProps {
+  group: NotificationGroup;
+  age: string;
+}
+
+/** Keeps a right-to-left name from reordering the sentence around it. */
+function isolateText(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
+export function NotificationHeadline({ group, age }: NotificationHeadlineProps): ReactNode {
+  return (
+    <Text>
+      <Span weight="extrabold">{isolateText(group.newest.author.displayName)}</Span>
+      {` ${describeAction(group)} `}
+      <Text variant="small" tone="muted">
+        {age}
+      </Text>
+    </Text>
+  );
+}

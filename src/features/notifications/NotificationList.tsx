@@ -1,0 +1,62 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useIsFocused, useScrollToTop } from 'expo-router';
+import { useRef, useState } from 'react';
+import type { ReactNode } from 'react';
+
+import type { NotificationFilter } from '@/api/generated/types.gen';
+import { EmptyState } from '@/components/EmptyState';
+import { ActorListSkeleton } from '@/components/Skeleton';
+import { PagedPostList } from '@/features/posts/PagedPostList';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+
+import { getFullPost } from './groupNotifications';
+import type { NotificationGroup } from './groupNotifications';
+import { NotificationRow } from './NotificationRow';
+import { useNotificationGroups } from './useNotificationGroups';
+
+const ESTIMATED_ROW_HEIGHT_PX = 120;
+const TOP_THRESHOLD_PX = 40;
+
+const EMPTY_STATES = {
+  all: {
+    icon: 'notifications-outline',
+    title: 'No notifications yet',
+    message: 'Likes, reposts, replies and new followers will show up here.',
+  },
+  mentions: {
+    icon: 'at',
+    title: 'No mentions yet',
+    message: 'When someone mentions, replies to or quotes you, it will show up here.',
+  },
+} as const;
+
+function getGroupKey(group: NotificationGroup): string {
+  return group.key;
+}
+
+export function NotificationList({ filter }: { filter: NotificationFilter }): ReactNode {
+  const isFocused = useIsFocused();
+  const isVisible = useIsForeground() && isFocused;
+  const [isAtTop, setIsAtTop] = useState(true);
+  const { query, groups, reloadList } = useNotificationGroups(filter, { isVisible, isAtTop });
+  const refreshProps = usePullToRefresh(reloadList);
+  const listRef = useRef<LegendListRef>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <PagedPostList
+      ref={listRef}
+      query={query}
+      items={groups}
+      getPost={getFullPost}
+      keyExtractor={getGroupKey}
+      renderItem={(group) => <NotificationRow group={group} />}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+      onScroll={(event) => setIsAtTop(event.nativeEvent.contentOffset.y < TOP_THRESHOLD_PX)}
+      skeleton={<ActorListSkeleton />}
+      emptyState={<EmptyState {...EMPTY_STATES[filter]} />}
+      {...refreshProps}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { NotificationFilter, NotificationPage } from '@/api/generated/types.gen';
+import { zUnreadNotificationCount } from '@/api/generated/zod.gen';
+import {
+  getNotificationsQueryOptions,
+  UNREAD_NOTIFICATION_COUNT_EVENT,
+  UNREAD_NOTIFICATION_COUNT_QUERY_KEY,
+} from '@/api/notifications';
+import { useAccountScope } from '@/auth/AccountScope';
+import { useRealtimeEvent } from '@/realtime/useRealtimeEvent';
+
+import { groupNotifications } from './groupNotifications';
+import type { NotificationGroup } from './groupNotifications';
+import { useMarkSeen } from './useMarkSeen';
+
+/** For this long after the list is marked as seen, the network can still report the old count. */
+const COUNT_DELAY_MS = 5000;
+
+type NotificationPages = InfiniteData<NotificationPage>;
+
+interface NotificationGroups {
+  query: UseInfiniteQueryResult<NotificationPages>;
+  groups: NotificationGroup[];
+  /** Loads the first page again and drops the others. */
+  reloadList: () => Promise<{ error: Error | null }>;
+}
+
+/**
+ * Marks the list as seen while it `isVisible`. New notifications load only while it also `isAtTop`,
+ * so that they never move the rows being read.
+ */
+export function useNotificationGroups(
+  filter: NotificationFilter,
+  { isVisible, isAtTop }: { isVisible: boolean; isAtTop: boolean },
+): NotificationGroups {
+  const { api, queryClient } = useAccountScope();
+  const queryOptions = getNotificationsQueryOptions(api, filter);
+  const query = useInfiniteQuery({ ...queryOptions, refetchOnMount: false });
+  const canReload = isVisible && isAtTop;
+
+  const [unreadSince, setUnreadSince] = useState<string>();
+  if (unreadSince && !isVisible) setUnreadSince(undefined);
+  const pages = query.data?.pages;
+  const groups = groupNotifications(pages ?? [], unreadSince);
+
+  function reloadList(): Promise<{ error: Error | null }> {
+    queryClient.setQueryData<NotificationPages>(
+      queryOptions.queryKey,
+      (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+      { updatedAt: query.dataUpdatedAt },
+    );
+    return query.refetch();
+  }
+
+  const reloadIfOutdated = useEffectEvent(() => {
+    const hasUnread = Boolean(queryClient.getQueryData(UNREAD_NOTIFICATION_COUNT_QUERY_KEY));
+    if (pages && (hasUnread || query.isStale)) void reloadList();
+  });
+  useEffect(() => {
+    if (canReload) reloadIfOutdated();
+  }, [canReload]);
+
+  useRealtimeEvent(UNREAD_NOTIFICATION_COUNT_EVENT, zUnreadNotificationCount, ({ count }) => {
+    if (count === 0 || !canReload || Date.now() - query.dataUpdatedAt < COUNT_DELAY_MS) return;
+    // The rows that were unread when the user arrived keep their mark until the user leaves.
+    setUnreadSince(groups.findLast((group) => group.isUnread)?.newest.indexedAt);
+    void reloadList();
+  });
+
+  useMarkSeen(isVisible ? pages?.[0]?.seenAt : undefined);
+
+  return { query, groups, reloadList };
+}
