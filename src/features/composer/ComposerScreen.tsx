@@ -5,6 +5,7 @@ import type { Post } from '@/api/generated/types.gen';
 import { getPostQueryOptions } from '@/api/posts';
 import { useAccountScope } from '@/auth/AccountScope';
 import type { AccountScope } from '@/auth/AccountScope';
+import { KeyboardFrame } from '@/components/KeyboardFrame';
 import { Screen } from '@/components/Screen';
 import { listDrafts } from '@/storage/drafts';
 import type { Draft } from '@/storage/draftsSchema';
@@ -14,7 +15,6 @@ import { createDraft } from './editor/draftModel';
 import { EditorProvider } from './editor/EditorProvider';
 import { createEditor } from './editor/editorStore';
 import { attachLinks } from './embeds/attachLinks';
-import { KeyboardFrame } from './KeyboardFrame';
 
 interface ComposerScreenProps {
   /** Opens a saved draft. The other props start a new one. */

@@ -13,9 +13,11 @@ import { QuoteCard } from '@/features/posts/embeds/QuoteCard';
 
 import { EmbedSkeleton } from './RemovableEmbed';
 
+const RELATION_LABELS = { reply: 'Replying to', quote: 'Quoting' };
+
 interface TargetPostProps {
   uri: string;
-  relation: 'reply' | 'quote';
+  relation: keyof typeof RELATION_LABELS;
 }
 
 function findRestriction(post: Post, relation: TargetPostProps['relation']): ApiError | undefined {
@@ -40,7 +42,7 @@ export function TargetPost({ uri, relation }: TargetPostProps): ReactNode {
         tone="muted"
         className="rounded-card border border-border bg-background p-3"
       >
-        {`The post you're ${relation === 'reply' ? 'replying to' : 'quoting'} can't be shown right now.`}
+        {`The post you're ${RELATION_LABELS[relation].toLowerCase()} can't be shown right now.`}
       </Text>
     );
   }
@@ -48,7 +50,7 @@ export function TargetPost({ uri, relation }: TargetPostProps): ReactNode {
   const restriction = findRestriction(post, relation);
   return (
     <View className="gap-2">
-      <QuoteCard post={post} isInert />
+      <QuoteCard post={post} isInert labelPrefix={RELATION_LABELS[relation]} />
       {restriction && <InlineError message={getErrorMessage(restriction)} />}
     </View>
   );

@@ -1,8 +1,5 @@
-import { openSettings } from 'expo-linking';
-
-import { showToast } from '@/components/toast';
+import { showPickerError } from '@/components/showPickerError';
 import { useServices } from '@/services/DeviceServices';
-import { CameraPermissionError } from '@/services/mediaPicker';
 import type { MediaSource } from '@/services/mediaPicker';
 import type { MediaAttachment } from '@/storage/draftsSchema';
 
@@ -15,18 +12,6 @@ import { showRefusalToast } from '../showRefusalToast';
 
 /** `postId` defaults to the active post. */
 type PickMedia = (source: MediaSource, kind: MediaAttachment['kind'], postId?: string) => void;
-
-function showPickerError(error: unknown): void {
-  if (!(error instanceof CameraPermissionError)) {
-    showRefusalToast("Couldn't open that file. Try another one.");
-    return;
-  }
-  showToast({
-    icon: 'camera-outline',
-    message: "Dogear isn't allowed to use the camera.",
-    action: { label: 'Open Settings', onPress: () => void openSettings() },
-  });
-}
 
 export function usePickMedia(): PickMedia {
   const services = useServices();

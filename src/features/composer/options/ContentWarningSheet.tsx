@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { ContentWarning } from '@/api/generated/types.gen';
+import { CheckRow } from '@/components/CheckRow';
 import { Sheet } from '@/components/Sheet';
 
-import { CheckRow } from './CheckRow';
 import { PanelHeader } from './PanelHeader';
 import { toggleValue } from './toggleValue';
 import { useEditor, useEditorState } from '../editor/EditorProvider';

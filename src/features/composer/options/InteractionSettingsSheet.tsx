@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import type { InteractionSettings, ReplyRule } from '@/api/generated/types.gen';
+import { CheckRow } from '@/components/CheckRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 
-import { CheckRow } from './CheckRow';
 import { useDefaultInteractionSettings, useInteractionSettings } from './interactionSettings';
 import { PanelHeader } from './PanelHeader';
 import { toggleValue } from './toggleValue';

@@ -2,13 +2,13 @@ import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { CheckRow } from '@/components/CheckRow';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { SearchField } from '@/components/SearchField';
 import { getLanguageCode, searchLanguages } from '@/utils/languages';
 import type { Language } from '@/utils/languages';
 
-import { CheckRow } from './CheckRow';
 import { PanelHeader } from './PanelHeader';
 import { toggleValue } from './toggleValue';
 import { getComposerHistoryStore } from '../composerHistory';

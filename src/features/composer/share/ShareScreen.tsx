@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccountScope } from '@/auth/AccountScope';
+import { KeyboardFrame } from '@/components/KeyboardFrame';
 import { OfflineBanner } from '@/components/OfflineBanner';
 
 import { useIncomingShare } from './useIncomingShare';
@@ -11,7 +12,6 @@ import { Composer } from '../Composer';
 import { createDraft } from '../editor/draftModel';
 import { EditorProvider } from '../editor/EditorProvider';
 import { createEditor } from '../editor/editorStore';
-import { KeyboardFrame } from '../KeyboardFrame';
 
 const TOP_MARGIN_PT = 12;
 
