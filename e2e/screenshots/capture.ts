@@ -39,6 +39,8 @@ export async function failRequests(page: Page, pathGlob: string, code = 'UPSTREA
 async function waitUntilStable(page: Page) {
   await page.waitForFunction(
     (previous) => {
+      // A lazy image outside the viewport would never complete.
+      for (const image of document.images) image.loading = 'eager';
       const isUnchanged = previous.markup === document.body.innerHTML;
       previous.markup = document.body.innerHTML;
       return (
