@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen, failRequests, signInForCapture, stallRequests } from './capture';
+import { disconnectBackend, maya } from '../support/app';
+import { BACKEND_URL } from '../support/environment';
+import { createUser } from '../support/network';
+import { expect, test } from '../support/test';
+
+async function captureFallbacks(page: Page, name: string, pathGlob: string) {
+  await stallRequests(page, pathGlob);
+  await page.reload();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen(page, `${name}-loading`);
+
+  await failRequests(page, pathGlob);
+  await page.reload();
+  await expect(page.getByText("Couldn't load this")).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+
+  await disconnectBackend(page);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+  await captureScreen(page, `${name}-offline`);
+}
+
+test('notifications', async ({ page }) => {
+  // The seed's notifications stay unread for other tests.
+  await page.route(`${BACKEND_URL}/notifications/seen`, (route) => route.fulfill({ status: 204 }));
+  await signInForCapture(page, maya, { cloudSync: false });
+  await page.goto('/notifications');
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await captureScreen(page, 'notifications');
+
+  await page.getByRole('article').first().hover();
+  await page.mouse.wheel(0, 700);
+  await captureScreen(page, 'notifications-scrolled');
+
+  await page.getByRole('tab', { name: 'Mentions only' }).click();
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await captureScreen(page, 'notifications-mentions');
+});
+
+test('notifications, without content', async ({ page }) => {
+  await signInForCapture(page, await createUser());
+  await page.goto('/notifications');
+  await expect(page.getByText('No notifications yet')).toBeVisible();
+  await captureScreen(page, 'notifications-empty');
+
+  await captureFallbacks(page, 'notifications', '/notifications?*');
+});
+
+test('notification settings', async ({ page }) => {
+  await signInForCapture(page, await createUser());
+  await page.goto('/settings/notifications');
+  await page.getByRole('switch', { name: 'Mentions' }).click();
+  await page.getByRole('switch', { name: 'Replies' }).click();
+  await captureScreen(page, 'settings-notifications');
+
+  await page.evaluate('fakePush.isPermissionDenied = true');
+  await page.getByRole('switch', { name: 'Likes' }).click();
+  await expect(page.getByRole('button', { name: 'Open system settings' })).toBeVisible();
+  await captureScreen(page, 'settings-notifications-denied');
+
+  await page.route(`${BACKEND_URL}/push/status`, (route) =>
+    route.fulfill({ json: { isAvailable: false } }),
+  );
+  await page.reload();
+  await expect(page.getByText('Alerts are unavailable')).toBeVisible();
+  await captureScreen(page, 'settings-notifications-unavailable');
+
+  await captureFallbacks(page, 'settings-notifications', '/push/status');
+});
