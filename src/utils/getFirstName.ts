@@ -1,7 +1,10 @@
-/** Returns the first word of `displayName` that has a letter and is not a title such as "Dr.". */
+const LETTER_PATTERN = /\p{L}/u;
+const PREFIX_PATTERN = /^(the|dr|prof|.*\.)$/i;
+
+/** Returns the first word of `displayName` that has a letter and is not a prefix such as "Dr.". */
 export function getFirstName(displayName: string): string {
   const words = displayName.split(' ');
   return (
-    words.find((word) => /\p{L}/u.test(word) && !/^(the|dr|prof|.*\.)$/i.test(word)) ?? displayName
+    words.find((word) => LETTER_PATTERN.test(word) && !PREFIX_PATTERN.test(word)) ?? displayName
   );
 }

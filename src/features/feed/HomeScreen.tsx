@@ -5,14 +5,18 @@ import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
+import { useLayoutMode } from '@/hooks/useLayoutMode';
 
 import { PinnedFeedPager } from './pinned/PinnedFeedPager';
 
 function HomeHeader(): ReactNode {
+  // In the wider layouts the navigation rail shows the logo.
+  const isCompact = useLayoutMode() === 'compact';
+
   return (
     <TabHeader
       title="Home"
-      leading={<Logo size={27} />}
+      leading={isCompact && <Logo size={27} />}
       trailing={
         <>
           <IconButton

@@ -14,13 +14,20 @@ export interface ThreadGeometry {
   positionAtIndex(index: number): number;
 }
 
-/** Over the last screen of scrolling the line descends to the bottom, so it reaches every reply. */
+/**
+ * The line starts at the top of the viewport and ends at its bottom, so that it passes every reply.
+ * Between the first and the last half screen of scrolling it rests at `READING_LINE_FRACTION`.
+ */
 function getReadingLine(list: ThreadGeometry): number {
   const focusedIndex = list.data.findIndex((row) => row.type === 'focused');
-  const scrolledPx = Math.max(0, list.scroll - list.positionAtIndex(focusedIndex));
-  const descentRangePx = Math.min(list.scrollLength, scrolledPx + list.distanceFromEnd);
-  const descent = scrolledPx > 0 ? Math.max(0, 1 - list.distanceFromEnd / descentRangePx) : 0;
-  const fraction = READING_LINE_FRACTION + (1 - READING_LINE_FRACTION) * descent;
+  const scrolledPx = list.scroll - list.positionAtIndex(focusedIndex);
+  if (scrolledPx <= 0) return list.scroll;
+
+  const rampPx = Math.min(list.scrollLength / 2, scrolledPx + list.distanceFromEnd);
+  const startProgress = Math.min(1, scrolledPx / rampPx);
+  const endProgress = Math.max(0, 1 - list.distanceFromEnd / rampPx);
+  const fraction =
+    READING_LINE_FRACTION * startProgress + (1 - READING_LINE_FRACTION) * endProgress;
   return list.scroll + list.scrollLength * fraction;
 }
 
