@@ -23,7 +23,7 @@ export function PostStats({ post, engagement }: PostStatsProps): ReactNode {
   const counts = listActivityCounts(post, engagement);
 
   return (
-    <View className="-mb-3 -mt-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1 py-3">
+    <View className="-mb-3 -mt-1 flex-row flex-wrap items-center gap-1 py-3">
       <Text variant="caption" weight="medium" tone="muted">
         {`${formatClockTime(post.createdAt)} · ${date}${post.isEdited ? ' · Edited' : ''}`}
       </Text>
@@ -35,7 +35,7 @@ export function PostStats({ post, engagement }: PostStatsProps): ReactNode {
           className="-my-3 min-h-11 justify-center py-3"
         >
           <Text variant="caption" weight="medium" tone="muted">
-            <Span weight="extrabold">{formatCount(count)}</Span> {noun}
+            · <Span weight="extrabold">{formatCount(count)}</Span> {noun}
           </Text>
         </Pressable>
       ))}

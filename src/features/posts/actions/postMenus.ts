@@ -14,7 +14,7 @@ import { deleteOwnPost } from './deleteOwnPost';
 import { openQuoteComposer } from './openComposer';
 import { toggleEngagement, toggleThreadMute } from './toggleActions';
 import type { PostContext } from './usePostContext';
-import { blockActor, muteActor } from '../moderation/actorModeration';
+import { blockActor, setRestriction } from '../moderation/actorModeration';
 import { isToggleOn } from '../state/toggles';
 import { translatePost } from '../translation/translatePost';
 
@@ -58,11 +58,12 @@ function buildAuthorActions(scope: AccountScope, post: Post): SheetAction[] {
       },
     ];
   }
+  const isMuted = post.moderation?.reason === 'mutedAccount';
   return [
     {
-      label: `Mute @${post.author.handle}`,
-      icon: 'volume-mute-outline',
-      onPress: () => muteActor(scope, post.author),
+      label: `${isMuted ? 'Unmute' : 'Mute'} @${post.author.handle}`,
+      icon: isMuted ? 'volume-high-outline' : 'volume-mute-outline',
+      onPress: () => setRestriction(scope, post.author, { type: 'mute', isActive: !isMuted }),
     },
     {
       label: `Block @${post.author.handle}`,
