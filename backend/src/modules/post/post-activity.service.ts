@@ -6,6 +6,7 @@ import {
   readNonEmptyPage,
   selectValidItems,
 } from '../../network/lenient-page.js';
+import type { Page } from '../../network/lenient-page.js';
 import type { AccountContext } from '../../shared/context.js';
 import { mapActorSummaries } from '../actor/actor.mapper.js';
 import type { ActorPage } from '../actor/actor.validation.js';
@@ -15,29 +16,39 @@ import type { PostPage } from './post.validation.js';
 
 const { getLikes, getQuotes, getRepostedBy } = app.bsky.feed;
 
-export async function listLikers(
+async function listActors(
   account: AccountContext,
-  uri: AtUriString,
   startCursor: string | undefined,
+  fetchViews: (cursor: string | undefined) => Promise<Page<app.bsky.actor.defs.ProfileView>>,
 ): Promise<ActorPage> {
   const moderation = await loadModerationContext(account);
   return readNonEmptyPage(startCursor, async (cursor) => {
-    const page = await account.client.call(getLikes, { uri, cursor }, LENIENT_RESPONSE);
-    const views = selectValidItems(getLikes.like, page.likes).map(({ actor }) => actor);
-    return { items: mapActorSummaries(views, moderation), cursor: page.cursor };
+    const page = await fetchViews(cursor);
+    return { ...page, items: mapActorSummaries(page.items, moderation) };
   });
 }
 
-export async function listReposters(
+export function listLikers(
   account: AccountContext,
   uri: AtUriString,
   startCursor: string | undefined,
 ): Promise<ActorPage> {
-  const moderation = await loadModerationContext(account);
-  return readNonEmptyPage(startCursor, async (cursor) => {
+  return listActors(account, startCursor, async (cursor) => {
+    const page = await account.client.call(getLikes, { uri, cursor }, LENIENT_RESPONSE);
+    const likes = selectValidItems(getLikes.like, page.likes);
+    return { items: likes.map(({ actor }) => actor), cursor: page.cursor };
+  });
+}
+
+export function listReposters(
+  account: AccountContext,
+  uri: AtUriString,
+  startCursor: string | undefined,
+): Promise<ActorPage> {
+  return listActors(account, startCursor, async (cursor) => {
     const page = await account.client.call(getRepostedBy, { uri, cursor }, LENIENT_RESPONSE);
-    const views = selectValidItems(app.bsky.actor.defs.profileView, page.repostedBy);
-    return { items: mapActorSummaries(views, moderation), cursor: page.cursor };
+    const items = selectValidItems(app.bsky.actor.defs.profileView, page.repostedBy);
+    return { items, cursor: page.cursor };
   });
 }
 
