@@ -12,6 +12,8 @@ import { navigateBack } from '@/navigation/navigateBack';
 import { FittedImage } from './FittedImage';
 import { ImageControls } from './ImageControls';
 
+/** A double tap zooms straight to this scale. */
+const MAX_ZOOM_SCALE = 4;
 const CLOSE_DISTANCE_PT = 100;
 const BACKDROP_FADE_DISTANCE_PT = 400;
 
@@ -50,6 +52,7 @@ export function ImageViewer({ images, initialIndex }: ImageViewerProps): ReactNo
         ref={galleryRef}
         data={images}
         initialIndex={initialIndex}
+        maxScale={MAX_ZOOM_SCALE}
         windowSize={3}
         gap={16}
         tapOnEdgeToItem={false}
