@@ -37,7 +37,7 @@ export function MenuRow({
           <Icon name={icon} size={20} tone={tone} />
         </View>
       )}
-      <View className="flex-1">
+      <View className="flex-1 items-start">
         <Text weight="extrabold" tone={tone}>
           {label}
         </Text>
