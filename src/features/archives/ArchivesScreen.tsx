@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { getArchivesQueryOptions } from '@/api/archives';
 import type { ThreadArchive } from '@/api/generated/types.gen';
@@ -28,9 +29,11 @@ const EMPTY_STATE = (
 );
 
 const FOOTER = (
-  <Text variant="caption" weight="medium" tone="muted" className="p-6 text-center">
-    Anyone with its link can read an archive until you delete it.
-  </Text>
+  <View className="p-6">
+    <Text variant="caption" weight="medium" tone="muted" className="text-center">
+      Anyone with its link can read an archive until you delete it.
+    </Text>
+  </View>
 );
 
 export function ArchivesScreen(): ReactNode {
@@ -39,7 +42,7 @@ export function ArchivesScreen(): ReactNode {
   const query = useQuery(getArchivesQueryOptions(api));
   const refreshProps = usePullToRefresh(query.refetch);
   const deleteArchive = useDeleteArchive();
-  const archives = query.data ?? [];
+  const archives = query.data;
 
   function showArchiveMenu(archive: ThreadArchive): void {
     showActionSheet({
@@ -58,22 +61,20 @@ export function ArchivesScreen(): ReactNode {
 
   return (
     <Screen header={<StackHeader title="Thread archives" />} edges={['top', 'bottom']}>
-      <List
-        items={archives}
-        keyExtractor={({ id }) => id}
-        renderItem={(archive) => (
-          <ArchiveRow archive={archive} onPress={() => showArchiveMenu(archive)} />
-        )}
-        ListEmptyComponent={
-          query.isSuccess ? (
-            EMPTY_STATE
-          ) : (
-            <QueryFallback query={query} skeleton={<ActorListSkeleton />} />
-          )
-        }
-        ListFooterComponent={archives.length > 0 ? FOOTER : null}
-        {...refreshProps}
-      />
+      {archives ? (
+        <List
+          items={archives}
+          keyExtractor={({ id }) => id}
+          renderItem={(archive) => (
+            <ArchiveRow archive={archive} onPress={() => showArchiveMenu(archive)} />
+          )}
+          ListEmptyComponent={EMPTY_STATE}
+          ListFooterComponent={archives.length > 0 ? FOOTER : null}
+          {...refreshProps}
+        />
+      ) : (
+        <QueryFallback query={query} skeleton={<ActorListSkeleton />} />
+      )}
     </Screen>
   );
 }

@@ -53,7 +53,7 @@ export function AboutScreen(): ReactNode {
         onPress={() => void openInBrowser(APP_PASSWORDS_URL)}
       />
       <Text variant="caption" weight="medium" tone="muted" className="px-6 pt-6 text-center">
-        Dogear is an independent app, and is not made by Bluesky.
+        Dogear is independent of Bluesky.
       </Text>
     </ScrollScreen>
   );

@@ -75,6 +75,7 @@ export async function writeArchive(
     await writeFile(outputFile, renderThreadPage(content, thread, url));
   } else {
     await writeFile(outputFile, await renderThreadImage(content, outputDirectory));
+    await imageCopier.deleteCopies();
   }
 
   return {

@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import PQueue from 'p-queue';
@@ -40,6 +40,12 @@ export class ImageCopier {
     this.pathsByUrl.set(url, copy);
     return copy;
   };
+
+  async deleteCopies(): Promise<void> {
+    for (const fileName of await Promise.all(this.pathsByUrl.values())) {
+      if (fileName) await rm(path.join(this.outputDirectory, fileName));
+    }
+  }
 
   private async copyImage(
     url: string,
