@@ -2,8 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { addAccount } from './support/accounts';
 import { signIn } from './support/app';
+import { BACKEND_URL } from './support/environment';
 import { createPost, createUser, followUser, putRecords } from './support/network';
 import { expect, test } from './support/test';
+import { buildPost } from '../src/testing/fixtures';
+import { buildNotification } from '../src/testing/notificationFixtures';
 
 async function likePost(displayName: string, subject: object) {
   await putRecords(await createUser(displayName), 'app.bsky.feed.like', [{ subject }]);
@@ -60,6 +63,32 @@ test('the badge counts a new like live, and clears for good on view', async ({ p
   await expect(getTab(page)).toHaveAccessibleName('Notifications');
   await page.reload();
   await expect(getRow(page, 'Ash liked')).toHaveAccessibleName(/^Ash liked your post/);
+});
+
+test('a like that arrives while the list is open joins the unread rows', async ({ page }) => {
+  const { user, post } = await createUserWithReply();
+  await signIn(page, user);
+  await getTab(page).click();
+  await expect(getRow(page, 'Unread, replied')).toBeVisible();
+
+  await likePost('Ash', post);
+
+  await expect(getRow(page, 'Unread')).toHaveCount(2, { timeout: 40_000 });
+});
+
+test('the likes of a popular post load in bounded steps', async ({ page }) => {
+  await page.route(`${BACKEND_URL}/notifications?*`, (route) => {
+    const pageIndex = Number(new URL(route.request().url()).searchParams.get('cursor'));
+    const items = [buildNotification(pageIndex)];
+    return route.fulfill({ json: { items, posts: [buildPost()], cursor: String(pageIndex + 1) } });
+  });
+  await signIn(page, await createUser());
+  await getTab(page).click();
+
+  await page.getByRole('button', { name: 'Show older' }).click();
+
+  await expect(getRow(page, 'and 20 others liked your post')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Show older' })).toBeEnabled();
 });
 
 test('follows a new follower back', async ({ page }) => {

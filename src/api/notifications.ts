@@ -7,20 +7,29 @@ import type { NotificationFilter, NotificationPage } from './generated/types.gen
 import { zNotificationPage, zUnreadNotificationCount } from './generated/zod.gen';
 import { buildPagedQueryOptions } from './pagedQuery';
 import type { PagedQueryOptions } from './pagedQuery';
+import type { ApiRequest } from './transport';
 
 export const NOTIFICATION_LISTS_QUERY_KEY = ['notifications', 'list'];
 export const UNREAD_NOTIFICATION_COUNT_QUERY_KEY = ['notifications', 'unreadCount'];
 export const UNREAD_NOTIFICATION_COUNT_EVENT = 'notification.count';
 
+function buildListRequest(filter: NotificationFilter): ApiRequest<NotificationPage> {
+  return { path: '/notifications', query: { filter }, schema: zNotificationPage };
+}
+
 export function getNotificationsQueryOptions(
   api: ApiClient,
   filter: NotificationFilter,
 ): PagedQueryOptions<NotificationPage> {
-  return buildPagedQueryOptions(api, [...NOTIFICATION_LISTS_QUERY_KEY, filter], {
-    path: '/notifications',
-    query: { filter },
-    schema: zNotificationPage,
-  });
+  const queryKey = [...NOTIFICATION_LISTS_QUERY_KEY, filter];
+  return buildPagedQueryOptions(api, queryKey, buildListRequest(filter));
+}
+
+export function fetchNewestNotifications(
+  api: ApiClient,
+  filter: NotificationFilter,
+): Promise<NotificationPage> {
+  return api.request(buildListRequest(filter));
 }
 
 export function getUnreadNotificationCountQueryOptions(

@@ -37,7 +37,8 @@ function openSubject(scope: AccountScope, { newest, post }: NotificationGroup): 
 /** A notification that is not a post of its own, such as likes or a follow. One screen reader stop. */
 export function ActivityCard({ group, age }: ActivityCardProps): ReactNode {
   const scope = useAccountScope();
-  const { newest, otherAuthors, post } = group;
+  const { newest, authorsByDid, post } = group;
+  const stackedAuthors = [...authorsByDid.values()].slice(1, 1 + MAX_STACKED_AVATARS);
   const { activityList } = REASON_STYLES[newest.reason];
 
   const listActionName = `See all ${activityList}`;
@@ -72,16 +73,16 @@ export function ActivityCard({ group, age }: ActivityCardProps): ReactNode {
           avatar={<ReasonAvatar group={group} />}
           hasConnector={false}
         >
-          <View className="pb-0.5 pr-5">
+          <View className="pb-0.5">
             <NotificationHeadline group={group} age={age} />
           </View>
-          {post && otherAuthors.length > 0 && (
+          {post && stackedAuthors.length > 0 && (
             <Pressable
               aria-label={listActionName}
               onPress={actions[listActionName]}
-              className="-my-1 min-h-11 min-w-11 justify-center self-start"
+              className="-my-0.5 min-h-11 min-w-11 justify-center self-start"
             >
-              <AvatarStack actors={otherAuthors.slice(0, MAX_STACKED_AVATARS)} />
+              <AvatarStack actors={stackedAuthors} />
             </Pressable>
           )}
           {post && <PostExcerpt post={post} />}

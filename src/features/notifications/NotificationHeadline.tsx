@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Span, Text } from '@/components/Text';
 
@@ -17,12 +18,15 @@ function isolateText(text: string): string {
 
 export function NotificationHeadline({ group, age }: NotificationHeadlineProps): ReactNode {
   return (
-    <Text>
-      <Span weight="extrabold">{isolateText(group.newest.author.displayName)}</Span>
-      {` ${describeAction(group)} `}
-      <Text variant="small" tone="muted">
-        {age}
+    <View className="flex-row justify-between gap-2.5">
+      <Text className="shrink">
+        <Span weight="extrabold">{isolateText(group.newest.author.displayName)}</Span>
+        {` ${describeAction(group)} `}
+        <Text variant="small" tone="muted">
+          {age}
+        </Text>
       </Text>
-    </Text>
+      {group.isUnread && <View className="mt-1.5 h-2.5 w-2.5 rounded-full bg-accentText" />}
+    </View>
   );
 }

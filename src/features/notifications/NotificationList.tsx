@@ -4,19 +4,23 @@ import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 
 import type { NotificationFilter } from '@/api/generated/types.gen';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ActorListSkeleton } from '@/components/Skeleton';
+import { showErrorToast } from '@/components/toast';
 import { PagedPostList } from '@/features/posts/PagedPostList';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { getFullPost } from './groupNotifications';
 import type { NotificationGroup } from './groupNotifications';
+import { NotificationListSkeleton } from './NotificationListSkeleton';
 import { NotificationRow } from './NotificationRow';
 import { useNotificationGroups } from './useNotificationGroups';
 
 const ESTIMATED_ROW_HEIGHT_PX = 120;
 const TOP_THRESHOLD_PX = 40;
+/** The likes of a popular post fill pages without adding a row, and would otherwise all load. */
+const MAX_PAGES_WITHOUT_NEW_ROW = 10;
 
 const EMPTY_STATES = {
   all: {
@@ -35,6 +39,11 @@ function getGroupKey(group: NotificationGroup): string {
   return group.key;
 }
 
+function isPagingPaused(pageCount: number, groups: NotificationGroup[]): boolean {
+  const pagesWithoutNewRow = pageCount - 1 - (groups.at(-1)?.pageIndex ?? -1);
+  return pagesWithoutNewRow > 0 && pagesWithoutNewRow % MAX_PAGES_WITHOUT_NEW_ROW === 0;
+}
+
 export function NotificationList({ filter }: { filter: NotificationFilter }): ReactNode {
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
@@ -43,6 +52,20 @@ export function NotificationList({ filter }: { filter: NotificationFilter }): Re
   const refreshProps = usePullToRefresh(reloadList);
   const listRef = useRef<LegendListRef>(null);
   useScrollToTop(listRef);
+
+  const isPaused = query.hasNextPage && isPagingPaused(query.data?.pages.length ?? 0, groups);
+  const pausedProps = {
+    query: { ...query, hasNextPage: false },
+    ListFooterComponent: (
+      <Button
+        variant="secondary"
+        label="Show older"
+        isLoading={query.isFetching}
+        onPress={() => void query.fetchNextPage({ throwOnError: true }).catch(showErrorToast)}
+        className="m-4"
+      />
+    ),
+  };
 
   return (
     <PagedPostList
@@ -54,9 +77,10 @@ export function NotificationList({ filter }: { filter: NotificationFilter }): Re
       renderItem={(group) => <NotificationRow group={group} />}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
       onScroll={(event) => setIsAtTop(event.nativeEvent.contentOffset.y < TOP_THRESHOLD_PX)}
-      skeleton={<ActorListSkeleton />}
+      skeleton={<NotificationListSkeleton />}
       emptyState={<EmptyState {...EMPTY_STATES[filter]} />}
       {...refreshProps}
+      {...(isPaused && pausedProps)}
     />
   );
 }

@@ -28,7 +28,7 @@ export function NotificationRow({ group }: { group: NotificationGroup }): ReactN
           variant="notification"
           avatar={<ReasonAvatar group={group} />}
           byline={
-            <View className="shrink py-2.5 pr-3">
+            <View className="shrink py-2.5">
               <NotificationHeadline group={group} age={age} />
             </View>
           }
@@ -41,11 +41,6 @@ export function NotificationRow({ group }: { group: NotificationGroup }): ReactN
         <View className="-mt-3 mb-3.5 ml-[70px] self-start">
           <FollowButton actor={newest.author} />
         </View>
-      )}
-      {isUnread && (
-        <View
-          className={`absolute top-6 h-2.5 w-2.5 rounded-full bg-accentText ${fullPost ? 'right-12' : 'right-4'}`}
-        />
       )}
     </View>
   );

@@ -11,9 +11,10 @@ function getSubjectNoun(post: Post | undefined): string {
 }
 
 /** What follows the first name in a row's sentence, such as "and 2 others liked your post". */
-export function describeAction({ newest, otherAuthors, post }: NotificationGroup): string {
+export function describeAction({ newest, authorsByDid, post }: NotificationGroup): string {
+  const otherCount = authorsByDid.size - 1;
   const words = [REASON_STYLES[newest.reason].action];
-  if (otherAuthors.length > 0) words.unshift('and', formatQuantity(otherAuthors.length, 'other'));
+  if (otherCount > 0) words.unshift('and', formatQuantity(otherCount, 'other'));
   if (newest.reason === 'like' || newest.reason === 'repost') words.push(getSubjectNoun(post));
   return words.join(' ');
 }

@@ -6,10 +6,12 @@ import { REASON_STYLES } from './reasonStyles';
 export interface NotificationGroup {
   key: string;
   newest: Notification;
-  /** Newest first, without the author of `newest`. */
-  otherAuthors: ActorSummary[];
+  /** Newest first. */
+  authorsByDid: Map<string, ActorSummary>;
   post: Post | undefined;
   isUnread: boolean;
+  /** The index of the page that holds `newest`. */
+  pageIndex: number;
 }
 
 function getGroupKey({ uri, reason, subjectUri }: Notification): string {
@@ -18,36 +20,27 @@ function getGroupKey({ uri, reason, subjectUri }: Notification): string {
 
 /**
  * Merges the likes, and the reposts, of each subject across `pages`, in one pass. A group takes the
- * position of its newest notification, so loading an older page never moves a row. Groups from
- * `unreadSince` onward count as unread even if they have been marked as seen.
+ * position of its newest notification, so loading an older page never moves a row.
  */
-export function groupNotifications(
-  pages: NotificationPage[],
-  unreadSince?: string,
-): NotificationGroup[] {
-  const postsByUri = new Map(pages.flatMap((page) => page.posts).map((post) => [post.uri, post]));
+export function groupNotifications(pages: NotificationPage[]): NotificationGroup[] {
   const groupsByKey = new Map<string, NotificationGroup>();
-  const memberKeys = new Set<string>();
 
-  for (const notification of pages.flatMap((page) => page.items)) {
-    const { author, subjectUri, isRead, indexedAt } = notification;
-    const key = getGroupKey(notification);
-    const memberKey = `${key} ${author.did}`;
-    if (memberKeys.has(memberKey)) continue;
-    memberKeys.add(memberKey);
-
-    const group = groupsByKey.get(key);
-    if (group) {
-      group.otherAuthors.push(author);
-      continue;
+  for (const [pageIndex, { items, posts }] of pages.entries()) {
+    const postsByUri = new Map(posts.map((post) => [post.uri, post]));
+    for (const notification of items) {
+      const { author, subjectUri, isRead } = notification;
+      const key = getGroupKey(notification);
+      const group = groupsByKey.get(key) ?? {
+        key,
+        newest: notification,
+        authorsByDid: new Map<string, ActorSummary>(),
+        post: subjectUri ? postsByUri.get(subjectUri) : undefined,
+        isUnread: !isRead,
+        pageIndex,
+      };
+      group.authorsByDid.set(author.did, author);
+      groupsByKey.set(key, group);
     }
-    groupsByKey.set(key, {
-      key,
-      newest: notification,
-      otherAuthors: [],
-      post: subjectUri ? postsByUri.get(subjectUri) : undefined,
-      isUnread: !isRead || (unreadSince !== undefined && indexedAt >= unreadSince),
-    });
   }
   return [...groupsByKey.values()];
 }

@@ -1,10 +1,11 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
-import type { NotificationFilter, NotificationPage } from '@/api/generated/types.gen';
+import type { NotificationFilter } from '@/api/generated/types.gen';
 import { zUnreadNotificationCount } from '@/api/generated/zod.gen';
 import {
+  fetchNewestNotifications,
   getNotificationsQueryOptions,
   UNREAD_NOTIFICATION_COUNT_EVENT,
   UNREAD_NOTIFICATION_COUNT_QUERY_KEY,
@@ -14,12 +15,12 @@ import { useRealtimeEvent } from '@/realtime/useRealtimeEvent';
 
 import { groupNotifications } from './groupNotifications';
 import type { NotificationGroup } from './groupNotifications';
+import { mergeNewestPage } from './mergeNewestPage';
+import type { NotificationPages } from './mergeNewestPage';
 import { useMarkSeen } from './useMarkSeen';
 
 /** For this long after the list is marked as seen, the network can still report the old count. */
 const COUNT_DELAY_MS = 5000;
-
-type NotificationPages = InfiniteData<NotificationPage>;
 
 interface NotificationGroups {
   query: UseInfiniteQueryResult<NotificationPages>;
@@ -38,17 +39,15 @@ export function useNotificationGroups(
 ): NotificationGroups {
   const { api, queryClient } = useAccountScope();
   const queryOptions = getNotificationsQueryOptions(api, filter);
+  const { queryKey } = queryOptions;
   const query = useInfiniteQuery({ ...queryOptions, refetchOnMount: false });
   const canReload = isVisible && isAtTop;
-
-  const [unreadSince, setUnreadSince] = useState<string>();
-  if (unreadSince && !isVisible) setUnreadSince(undefined);
   const pages = query.data?.pages;
-  const groups = groupNotifications(pages ?? [], unreadSince);
+  const groups = groupNotifications(pages ?? []);
 
   function reloadList(): Promise<{ error: Error | null }> {
     queryClient.setQueryData<NotificationPages>(
-      queryOptions.queryKey,
+      queryKey,
       (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
       { updatedAt: query.dataUpdatedAt },
     );
@@ -63,11 +62,17 @@ export function useNotificationGroups(
     if (canReload) reloadIfOutdated();
   }, [canReload]);
 
+  const { mutate: loadNewItems } = useMutation({
+    mutationFn: () => fetchNewestNotifications(api, filter),
+    onSuccess: async (page) => {
+      // A page fetch in flight would overwrite the merged pages with its own copy.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData<NotificationPages>(queryKey, (data) => mergeNewestPage(data, page));
+    },
+  });
   useRealtimeEvent(UNREAD_NOTIFICATION_COUNT_EVENT, zUnreadNotificationCount, ({ count }) => {
-    if (count === 0 || !canReload || Date.now() - query.dataUpdatedAt < COUNT_DELAY_MS) return;
-    // The rows that were unread when the user arrived keep their mark until the user leaves.
-    setUnreadSince(groups.findLast((group) => group.isUnread)?.newest.indexedAt);
-    void reloadList();
+    const isCountCurrent = Date.now() - query.dataUpdatedAt > COUNT_DELAY_MS;
+    if (count > 0 && isCountCurrent && canReload && !query.isFetching) loadNewItems();
   });
 
   useMarkSeen(isVisible ? pages?.[0]?.seenAt : undefined);
