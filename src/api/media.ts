@@ -1,7 +1,7 @@
 import type { LocalFile } from '@/services/convertImage';
 import type { Uploader, UploadOptions } from '@/services/uploader';
 
-import { ApiError } from './ApiError';
+import { ApiError, isTransientError } from './ApiError';
 import type { ApiClient } from './client';
 import { recheckConnectivity } from './connectivity';
 import type { MediaBlob, MediaPurpose, MediaUpload, UploadedImage } from './generated/types.gen';
@@ -10,6 +10,8 @@ import { parseResponse } from './transport';
 
 const VIDEO_POLL_INTERVAL_MS = 1500;
 const MAX_VIDEO_POLL_COUNT = 400;
+/** One dropped poll must not cost the upload. */
+const MAX_FAILED_POLL_COUNT = 5;
 
 interface MediaUploadRequest extends UploadOptions {
   file: LocalFile;
@@ -51,11 +53,17 @@ export async function waitForVideoBlob(
   { signal, onProgress }: UploadOptions,
 ): Promise<MediaBlob> {
   const path = `/media/jobs/${encodeURIComponent(jobId)}`;
+  let failedPollCount = 0;
 
   for (let pollCount = 0; pollCount < MAX_VIDEO_POLL_COUNT; pollCount += 1) {
-    const job = await api.request({ path, schema: zVideoJob, signal });
-    if (job.blob) return job.blob;
-    onProgress?.(job.progress);
+    try {
+      const job = await api.request({ path, schema: zVideoJob, signal });
+      if (job.blob) return job.blob;
+      onProgress?.(job.progress);
+    } catch (error) {
+      failedPollCount += 1;
+      if (!isTransientError(error) || failedPollCount > MAX_FAILED_POLL_COUNT) throw error;
+    }
     await new Promise((resolve) => setTimeout(resolve, VIDEO_POLL_INTERVAL_MS));
   }
   throw new ApiError('TIMEOUT', `The video job is unfinished after ${MAX_VIDEO_POLL_COUNT} polls`);

@@ -1,8 +1,12 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { RichTextInput } from '@/components/RichTextInput';
 
 import { signInTestAccount } from './testAccount';
+
+// A query's result then renders within the `act` of the step that requested it.
+notifyManager.setScheduler(queueMicrotask);
 
 export const PUBLISHED_URI = 'at://did:plc:reader/app.bsky.feed.post/3knew';
 export const BLOB = { $type: 'blob', ref: { $link: 'bafyblob' }, mimeType: 'image/jpeg', size: 1 };

@@ -21,6 +21,8 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
   useNavigation: jest.fn(),
 }));
+// Its CommonJS build, which Jest loads, lacks the worklet markers and logs an error.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
 
 const { did } = TEST_ACCOUNT;
 

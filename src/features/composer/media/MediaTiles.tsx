@@ -14,6 +14,9 @@ import { useEditor, useEditorState } from '../editor/EditorProvider';
 import { selectPost, updatePost } from '../editor/editorStore';
 import { MAX_IMAGE_COUNT } from '../limits';
 
+/** Three to a row on a phone. */
+const IMAGE_TILE_CLASS = 'h-28 w-[31%] min-w-24 max-w-28';
+
 interface MediaTileProps {
   attachment: MediaAttachment;
   /** Such as "image 2". */
@@ -27,15 +30,13 @@ function MediaTile({ attachment, name, onEditAltText, onRemove }: MediaTileProps
   const tone = hasAltText ? 'onMedia' : 'onWarning';
 
   return (
-    <View>
+    <View className={attachment.kind === 'image' ? IMAGE_TILE_CLASS : 'h-36 w-56'}>
       <Pressable
         aria-label={`${hasAltText ? 'Edit' : 'Add'} alt text for ${name}`}
         onPress={onEditAltText}
+        className="flex-1"
       >
-        <AttachmentPreview
-          attachment={attachment}
-          className={`rounded-card ${attachment.kind === 'image' ? 'h-28 w-28' : 'h-36 w-56'}`}
-        />
+        <AttachmentPreview attachment={attachment} className="flex-1 rounded-card" />
         <View className="absolute bottom-2 left-2 right-1 flex-row">
           <View
             className={`shrink flex-row items-center rounded-lg py-0.5 pl-1 pr-1.5 ${hasAltText ? 'gap-0.5 bg-scrim' : 'bg-warning'}`}
@@ -88,7 +89,7 @@ export function MediaTiles({ postId }: { postId: string }): ReactNode {
         <Pressable
           aria-label={`Add up to ${remainingCount} more`}
           onPress={() => pickMedia('library', 'image', postId)}
-          className="h-28 w-28 items-center justify-center gap-1 rounded-card border border-dashed border-accent bg-background"
+          className={`items-center justify-center gap-1 rounded-card border border-dashed border-accent bg-background ${IMAGE_TILE_CLASS}`}
         >
           <Icon name="add" tone="accent" />
           <Text variant="caption" tone="accent">
