@@ -8,7 +8,7 @@ import { zActorPage, zEngagement, zPost, zPostPage } from './generated/zod.gen';
 import { buildPagedQueryOptions } from './pagedQuery';
 import type { PagedQueryOptions } from './pagedQuery';
 
-export type EngagementType = 'like' | 'repost';
+type EngagementType = 'like' | 'repost';
 
 function getPostPath(postUri: string): string {
   return `/posts/${encodeURIComponent(postUri)}`;
