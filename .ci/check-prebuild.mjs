@@ -20,6 +20,7 @@ const PREBUILD_INPUTS = [
   'src',
   'targets',
 ];
+const EXTENSION_POINT_PATTERN = /NSExtensionPointIdentifier<\/key>\s*<string>(.+)</;
 
 const repositoryRoot = path.join(import.meta.dirname, '..');
 const projectRoot = mkdtempSync(path.join(tmpdir(), 'dogear-prebuild-'));
@@ -36,33 +37,35 @@ function runPrebuild() {
   execFileSync('npx', ['expo', 'prebuild', '--no-install'], { cwd: projectRoot, stdio: 'inherit' });
 }
 
-function readInfoPlist(targetName) {
-  const { getBuildConfigurationForListIdAndName, getPbxproj, unquote } = IOSConfig.XcodeUtils;
-  const project = getPbxproj(projectRoot);
+function readInfoPlist(project, targetName) {
+  const { getBuildConfigurationForListIdAndName, unquote } = IOSConfig.XcodeUtils;
   const [, target] = IOSConfig.Target.findNativeTargetByName(project, targetName);
-  const { buildSettings } = getBuildConfigurationForListIdAndName(project, {
+  const [, { buildSettings }] = getBuildConfigurationForListIdAndName(project, {
     configurationListId: target.buildConfigurationList,
     buildConfiguration: 'Release',
   });
   return readProjectFile(path.join('ios', unquote(buildSettings.INFOPLIST_FILE)));
 }
 
-async function checkIosTargets() {
-  const appTarget = await IOSConfig.Target.findApplicationTargetWithDependenciesAsync(
-    projectRoot,
-    'Dogear',
+function checkIosTargets() {
+  const project = IOSConfig.XcodeUtils.getPbxproj(projectRoot);
+  const [appTargetId, appTarget] = IOSConfig.Target.findFirstNativeTarget(project);
+  const { files: embeddedProducts } = project.buildPhaseObject(
+    'PBXCopyFilesBuildPhase',
+    'Embed Foundation Extensions',
+    appTargetId,
   );
-  const extensionPoints = appTarget.dependencies.map(
-    ({ name }) =>
-      /NSExtensionPointIdentifier<\/key>\s*<string>(.+)</.exec(readInfoPlist(name))?.[1],
-  );
+  const extensionPoints = embeddedProducts.map(({ comment }) => {
+    const [targetName] = comment.split('.appex');
+    return EXTENSION_POINT_PATTERN.exec(readInfoPlist(project, targetName))?.[1];
+  });
 
   assert.deepEqual(extensionPoints.sort(), [
     'com.apple.Safari.web-extension',
     'com.apple.share-services',
   ]);
   assert.match(
-    readInfoPlist(appTarget.name),
+    readInfoPlist(project, appTarget.name),
     /CFBundleURLSchemes<\/key>\s*<array>\s*<string>dogear</,
   );
   console.log(`ios: the app embeds ${extensionPoints.join(' and ')}`);
@@ -116,7 +119,7 @@ async function checkAndroidIntentFilters() {
 
 try {
   runPrebuild();
-  await checkIosTargets();
+  checkIosTargets();
   checkSafariAssets();
   await checkAndroidIntentFilters();
 } finally {
