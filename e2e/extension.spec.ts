@@ -34,7 +34,7 @@ test('rewrites post, profile and invite links, also after load', async ({ contex
 test('the popup turns rewriting off and on in an open page', async ({ context, openPopup }) => {
   const page = await openServedPage(context, PAGE_URL, PAGE_HTML);
   const popup = await openPopup(page);
-  const enabledSwitch = popup.getByRole('switch', { name: 'Open Bluesky links in Dogear' });
+  const enabledSwitch = popup.getByRole('switch', { name: 'Open links in Dogear' });
   await expect(enabledSwitch).toBeChecked();
   await expect(page.getByText('Post')).toHaveAttribute('href', POST_APP_URL);
 

@@ -15,7 +15,7 @@
     <main>
       <label>
         <span>
-          <strong id="switch-label">Open Bluesky links in Dogear</strong>
+          <strong id="switch-label">Open links in Dogear</strong>
           <small id="switch-description"></small>
         </span>
         <input

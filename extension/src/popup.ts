@@ -18,8 +18,8 @@ enabledSwitch.addEventListener('change', () => void writeIsEnabled(enabledSwitch
 watchIsEnabled((isEnabled) => {
   enabledSwitch.checked = isEnabled;
   getElement('#switch-description').textContent = isEnabled
-    ? 'On. Posts, profiles and group invites open in the app.'
-    : 'Off. Posts, profiles and group invites open on the web.';
+    ? 'On. Bluesky posts, profiles and invites open in the app.'
+    : 'Off. Bluesky posts, profiles and invites open on the web.';
 });
 
 const openPageButton = getElement('#open-page');

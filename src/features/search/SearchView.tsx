@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { SearchField } from '@/components/SearchField';
@@ -11,6 +12,8 @@ import { ExploreSections } from './explore/ExploreSections';
 import { RecentSearchesSection } from './explore/RecentSearchesSection';
 import { SearchResults } from './results/SearchResults';
 import { useSearchInput } from './useSearchInput';
+
+const FIELD_LABEL = 'Search posts, people and hashtags';
 
 function AndroidBackAction({ onPress }: { onPress: () => void }): null {
   useAndroidBackButton(onPress);
@@ -30,11 +33,12 @@ export function SearchView({ initialQuery }: { initialQuery: string }): ReactNod
   }
 
   return (
-    <>
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
       <View className="flex-row">
         <View className="flex-1">
           <SearchField
-            placeholder="Search posts, people and hashtags"
+            aria-label={FIELD_LABEL}
+            placeholder={isSearching ? 'Search or paste a link' : FIELD_LABEL}
             value={input.text}
             onChangeText={input.changeText}
             onSubmitEditing={input.submitText}
@@ -59,6 +63,6 @@ export function SearchView({ initialQuery }: { initialQuery: string }): ReactNod
       ) : (
         <SearchResults search={input.search} onSelectSegment={input.selectSegment} />
       )}
-    </>
+    </KeyboardAvoidingView>
   );
 }

@@ -39,7 +39,7 @@ export function SearchResults({ search, onSelectSegment }: SearchResultsProps): 
   }
   return (
     <>
-      <View className="px-4">
+      <View className="px-4 pb-1">
         <SegmentedControl
           label="Search in"
           options={SEGMENT_OPTIONS}
