@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import express from 'express';
 import getPort from 'get-port';
 
-import { LOOPBACK_HOST } from './public-host.js';
 import type { Environment } from '../src/config/config.js';
 import { pushWebhookPayloadSchema } from '../src/modules/push/push.validation.js';
+import { LOOPBACK_HOST } from './public-host.js';
 
 /** Starts a push webhook that prints each alert. Returns the variables that point the backend at it. */
 export async function startConsolePushWebhook(): Promise<Environment> {

@@ -1,10 +1,10 @@
-import { PollSchedule } from './poll-schedule.js';
-import type { PollJob, PollTask } from './poll-schedule.js';
 import { loadAccountContext } from '../modules/session/account-context.js';
 import type { StopFunction } from '../shared/api-module.js';
 import type { AppContext } from '../shared/context.js';
 import { toHttpError } from '../shared/errors/to-http-error.js';
 import { memoizeByApp } from '../shared/memoize-by-app.js';
+import { PollSchedule } from './poll-schedule.js';
+import type { PollJob, PollTask } from './poll-schedule.js';
 
 /** Allows 1,200 polls per host in 5 minutes: 40% of the requests that a PDS accepts from one IP. */
 export const TICK_INTERVAL_MS = 250;

@@ -1,12 +1,12 @@
 import { LRUCache } from 'lru-cache';
 import type { ZodType } from 'zod';
 
-import type { Connection } from './connections.js';
-import type { SocketAcknowledgement } from './socket.validation.js';
 import type { AccountContext, AppContext } from '../shared/context.js';
 import { HttpError } from '../shared/errors/http-error.js';
 import { toHttpError } from '../shared/errors/to-http-error.js';
 import { memoizeByApp } from '../shared/memoize-by-app.js';
+import type { Connection } from './connections.js';
+import type { SocketAcknowledgement } from './socket.validation.js';
 
 export const MAX_PAYLOAD_BYTES = 64_000;
 const RATE_LIMIT_WINDOW_MS = 60_000;

@@ -1,16 +1,16 @@
 import { Server } from 'socket.io';
 import type { DefaultEventsMap, ExtendedError } from 'socket.io';
 
-import { addConnection, listConnections, removeConnection } from './connections.js';
-import type { Connection } from './connections.js';
-import { dispatchSocketEvent, MAX_PAYLOAD_BYTES } from './socket-events.js';
-import { socketAuthSchema } from './socket.validation.js';
 import { authenticateAccessToken, loadAccountContext } from '../modules/session/account-context.js';
 import { requestPoll } from '../poller/poller.js';
 import type { StopFunction } from '../shared/api-module.js';
 import type { AccountContext, AppContext } from '../shared/context.js';
 import type { ErrorResponse } from '../shared/errors/error-code.js';
 import { toHttpError } from '../shared/errors/to-http-error.js';
+import { addConnection, listConnections, removeConnection } from './connections.js';
+import type { Connection } from './connections.js';
+import { dispatchSocketEvent, MAX_PAYLOAD_BYTES } from './socket-events.js';
+import { socketAuthSchema } from './socket.validation.js';
 
 /** A frame up to this size gets an error acknowledgement; a larger one closes the socket. */
 const MAX_FRAME_BYTES = 4 * MAX_PAYLOAD_BYTES;

@@ -1,6 +1,6 @@
+import type { ApiModule } from '../shared/api-module.js';
 import { startSocketServer } from './socket-server.js';
 import { socketAcknowledgementSchema, socketAuthSchema } from './socket.validation.js';
-import type { ApiModule } from '../shared/api-module.js';
 
 export const socketModule: ApiModule = {
   paths: {},

@@ -1,11 +1,11 @@
 import { expect } from 'vitest';
 
+import { PushRegistrationModel } from '../../src/modules/push/push.model.js';
+import { requestPoll } from '../../src/poller/poller.js';
 import { registerPush, startPushWebhook } from './push-webhook.js';
 import { createFollow, createPost } from './records.js';
 import { getTestAppContext, restartBackend, waitForIndexing } from './test-backend.js';
 import { createTestAccount, createTestUser } from './test-user.js';
-import { PushRegistrationModel } from '../../src/modules/push/push.model.js';
-import { requestPoll } from '../../src/poller/poller.js';
 
 /** `user` is the author of `post`, and has the only registration: for likes, replies and follows. */
 export async function startPushScenario() {

@@ -1,12 +1,12 @@
-import { ALERT_KINDS, mapAlert } from './notification-alert.mapper.js';
-import { fetchNotificationViews, getReason } from './notification-view.js';
-import type { NotificationView } from './notification-view.js';
-import { getUnreadCount, hydrateNotifications } from './notification.service.js';
 import type { PollTask } from '../../poller/poll-schedule.js';
 import type { AccountContext, AppContext } from '../../shared/context.js';
 import { listPushDevices } from '../push/push-devices.js';
 import { listAlertRecipients, sendPushAlert } from '../push/push-sender.js';
 import type { PushAlert } from '../push/push.mapper.js';
+import { ALERT_KINDS, mapAlert } from './notification-alert.mapper.js';
+import { fetchNotificationViews, getReason } from './notification-view.js';
+import type { NotificationView } from './notification-view.js';
+import { getUnreadCount, hydrateNotifications } from './notification.service.js';
 
 const POLL_INTERVAL_MS = 30_000;
 const MAX_PAGES_PER_POLL = 4;

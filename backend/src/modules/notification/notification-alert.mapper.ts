@@ -1,7 +1,7 @@
-import type { Notification, NotificationReason } from './notification.validation.js';
 import type { Post } from '../post/post.validation.js';
 import type { PushAlert } from '../push/push.mapper.js';
 import type { PushCategory } from '../push/push.validation.js';
+import type { Notification, NotificationReason } from './notification.validation.js';
 
 interface AlertKind {
   category: PushCategory;

@@ -1,11 +1,11 @@
 import { app } from '@bsky/sdk/lexicons';
 import { z } from 'zod';
 
-import { notificationReasonSchema } from './notification.validation.js';
-import type { NotificationReason } from './notification.validation.js';
 import { LENIENT_RESPONSE, selectValidItems } from '../../network/lenient-page.js';
 import type { Page } from '../../network/lenient-page.js';
 import type { AccountContext } from '../../shared/context.js';
+import { notificationReasonSchema } from './notification.validation.js';
+import type { NotificationReason } from './notification.validation.js';
 
 const { listNotifications } = app.bsky.notification;
 

@@ -1,8 +1,8 @@
 import type { Request, Response } from 'express';
 
+import { getAccountContext } from '../../shared/request-context.js';
 import * as notificationService from './notification.service.js';
 import { notificationQuerySchema, seenRequestSchema } from './notification.validation.js';
-import { getAccountContext } from '../../shared/request-context.js';
 
 export async function listNotifications(request: Request, response: Response): Promise<void> {
   const query = notificationQuerySchema.parse(request.query);

@@ -1,8 +1,8 @@
-import { createAlertTask } from './notification-alert-task.js';
-import { getUnreadCount, UNREAD_COUNT_TASK_NAME } from './notification.service.js';
 import { addPollTask } from '../../poller/poller.js';
 import type { AccountContext, AppContext } from '../../shared/context.js';
 import { emitToAccount, listConnections } from '../../socket/connections.js';
+import { createAlertTask } from './notification-alert-task.js';
+import { getUnreadCount, UNREAD_COUNT_TASK_NAME } from './notification.service.js';
 
 const UNREAD_COUNT_INTERVAL_MS = 10_000;
 

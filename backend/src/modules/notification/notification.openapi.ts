@@ -1,12 +1,12 @@
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 
+import { describeOperation } from '../../shared/openapi-operation.js';
 import {
   notificationPageSchema,
   notificationQuerySchema,
   seenRequestSchema,
   unreadCountSchema,
 } from './notification.validation.js';
-import { describeOperation } from '../../shared/openapi-operation.js';
 
 export const notificationPaths: ZodOpenApiPathsObject = {
   '/notifications': {

@@ -1,9 +1,9 @@
 import { Router } from 'express';
 
+import type { ApiModule } from '../../shared/api-module.js';
 import * as notificationController from './notification.controller.js';
 import { addNotificationPollTasks } from './notification.jobs.js';
 import { notificationPaths } from './notification.openapi.js';
-import type { ApiModule } from '../../shared/api-module.js';
 
 const router = Router();
 

@@ -1,6 +1,11 @@
 import { toDatetimeString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
+import { readNonEmptyPage } from '../../network/lenient-page.js';
+import { requestPoll } from '../../poller/poller.js';
+import type { AccountContext } from '../../shared/context.js';
+import { loadModerationContext } from '../moderation/moderation-context.js';
+import { fetchPosts } from '../post/fetch-posts.js';
 import { fetchNotificationViews } from './notification-view.js';
 import type { NotificationView } from './notification-view.js';
 import { mapNotifications } from './notification.mapper.js';
@@ -10,11 +15,6 @@ import type {
   NotificationReason,
   UnreadCount,
 } from './notification.validation.js';
-import { readNonEmptyPage } from '../../network/lenient-page.js';
-import { requestPoll } from '../../poller/poller.js';
-import type { AccountContext } from '../../shared/context.js';
-import { loadModerationContext } from '../moderation/moderation-context.js';
-import { fetchPosts } from '../post/fetch-posts.js';
 
 export const UNREAD_COUNT_TASK_NAME = 'unreadNotificationCount';
 

@@ -1,10 +1,10 @@
 import type { InferAttributes } from 'sequelize';
 
-import { PushRegistrationModel } from './push.model.js';
-import type { PushCategory } from './push.validation.js';
 import type { AccountContext, AppContext } from '../../shared/context.js';
 import { memoizeByApp } from '../../shared/memoize-by-app.js';
 import { loadAccountContext } from '../session/account-context.js';
+import { PushRegistrationModel } from './push.model.js';
+import type { PushCategory } from './push.validation.js';
 
 /** A session that has registered for alerts. */
 export interface PushDevice extends InferAttributes<PushRegistrationModel, { omit: 'sessionId' }> {

@@ -1,5 +1,7 @@
 import { Op } from 'sequelize';
 
+import type { AccountContext, AppContext } from '../../shared/context.js';
+import { memoizeByApp } from '../../shared/memoize-by-app.js';
 import { deletePushDevice, listPushDevices } from './push-devices.js';
 import type { PushDevice } from './push-devices.js';
 import { postToWebhook } from './push-webhook.js';
@@ -8,8 +10,6 @@ import { mapWebhookPayload } from './push.mapper.js';
 import type { PushAlert } from './push.mapper.js';
 import { PushDeliveryModel } from './push.model.js';
 import type { PushWebhookPayload } from './push.validation.js';
-import type { AccountContext, AppContext } from '../../shared/context.js';
-import { memoizeByApp } from '../../shared/memoize-by-app.js';
 
 export const MAX_ALERT_AGE_MS = 24 * 60 * 60_000;
 /** Longer than `MAX_ALERT_AGE_MS`, so that an alert expires before the record of its delivery. */

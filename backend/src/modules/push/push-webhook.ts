@@ -1,7 +1,7 @@
 import pRetry from 'p-retry';
 
-import type { PushWebhookPayload } from './push.validation.js';
 import type { Config } from '../../config/config.js';
+import type { PushWebhookPayload } from './push.validation.js';
 
 const ATTEMPT_TIMEOUT_MS = 4000;
 const RETRY_OPTIONS = { retries: 2, minTimeout: 500, factor: 2 };

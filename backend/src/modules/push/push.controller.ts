@@ -1,8 +1,8 @@
 import type { Request, Response } from 'express';
 
+import { getAccountContext, getAppContext } from '../../shared/request-context.js';
 import * as pushService from './push.service.js';
 import { pushRegistrationSchema } from './push.validation.js';
-import { getAccountContext, getAppContext } from '../../shared/request-context.js';
 
 export function getPushStatus(request: Request, response: Response): void {
   response.json(pushService.getPushStatus(getAppContext(request)));

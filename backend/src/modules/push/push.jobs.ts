@@ -1,7 +1,7 @@
-import { loadPushDevices } from './push-devices.js';
-import { deleteExpiredDeliveries, waitForPendingDeliveries } from './push-sender.js';
 import type { StopFunction } from '../../shared/api-module.js';
 import type { AppContext } from '../../shared/context.js';
+import { loadPushDevices } from './push-devices.js';
+import { deleteExpiredDeliveries, waitForPendingDeliveries } from './push-sender.js';
 
 const CLEANUP_INTERVAL_MS = 60 * 60_000;
 

@@ -1,7 +1,7 @@
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 
-import { pushRegistrationSchema, pushStatusSchema } from './push.validation.js';
 import { describeOperation } from '../../shared/openapi-operation.js';
+import { pushRegistrationSchema, pushStatusSchema } from './push.validation.js';
 
 export const pushPaths: ZodOpenApiPathsObject = {
   '/push/status': {

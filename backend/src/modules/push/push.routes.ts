@@ -1,12 +1,12 @@
 import { Router } from 'express';
 
+import type { ApiModule } from '../../shared/api-module.js';
 import * as pushController from './push.controller.js';
 import { startPushJobs } from './push.jobs.js';
 import { initPushModels } from './push.model.js';
 import { pushPaths } from './push.openapi.js';
 import { deleteDeliveries } from './push.service.js';
 import { pushWebhookPayloadSchema } from './push.validation.js';
-import type { ApiModule } from '../../shared/api-module.js';
 
 const router = Router();
 

@@ -1,3 +1,5 @@
+import type { AccountContext, AppContext } from '../../shared/context.js';
+import { HttpError } from '../../shared/errors/http-error.js';
 import {
   deletePushDevice,
   findPushDevice,
@@ -6,8 +8,6 @@ import {
 } from './push-devices.js';
 import { PushDeliveryModel } from './push.model.js';
 import type { PushRegistration, PushStatus } from './push.validation.js';
-import type { AccountContext, AppContext } from '../../shared/context.js';
-import { HttpError } from '../../shared/errors/http-error.js';
 
 export function getPushStatus(app: AppContext): PushStatus {
   return { isAvailable: app.config.pushWebhook !== undefined };
