@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { captureScreen, failRequests, signInForCapture, stallRequests } from './capture';
 import { disconnectBackend, maya } from '../support/app';
 import { BACKEND_URL } from '../support/environment';
-import { createUser } from '../support/network';
+import { createUser, followUser } from '../support/network';
 import { expect, test } from '../support/test';
 
 async function captureFallbacks(page: Page, name: string, pathGlob: string) {
@@ -40,11 +40,17 @@ test('notifications', async ({ page }) => {
   await captureScreen(page, 'notifications-mentions');
 });
 
-test('notifications, without content', async ({ page }) => {
-  await signInForCapture(page, await createUser());
+test('notifications, new account', async ({ page }) => {
+  const user = await createUser();
+  await signInForCapture(page, user);
   await page.goto('/notifications');
   await expect(page.getByText('No notifications yet')).toBeVisible();
   await captureScreen(page, 'notifications-empty');
+
+  await followUser(await createUser('حديقة'), user);
+  await page.reload();
+  await expect(page.getByRole('article')).toBeVisible();
+  await captureScreen(page, 'notifications-right-to-left-name');
 
   await captureFallbacks(page, 'notifications', '/notifications?*');
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Span, Text } from '@/components/Text';
+import { isolateName } from '@/utils/isolateName';
 
 import { describeAction } from './describeGroup';
 import type { NotificationGroup } from './groupNotifications';
@@ -11,16 +12,11 @@ interface NotificationHeadlineProps {
   age: string;
 }
 
-/** Keeps a right-to-left name from reordering the sentence around it. */
-function isolateText(text: string): string {
-  return `\u2068${text}\u2069`;
-}
-
 export function NotificationHeadline({ group, age }: NotificationHeadlineProps): ReactNode {
   return (
     <View className="flex-row justify-between gap-2.5">
       <Text className="shrink">
-        <Span weight="extrabold">{isolateText(group.newest.author.displayName)}</Span>
+        <Span weight="extrabold">{isolateName(group.newest.author.displayName)}</Span>
         {` ${describeAction(group)} `}
         <Text variant="small" tone="muted">
           {age}
