@@ -51,7 +51,6 @@ export function PagedList<Item>({
       items={items}
       onEndReached={() => setItemCountAtEnd(items.length)}
       onEndReachedThreshold={2}
-      scrollEnabled={!query.isLoading}
       ListEmptyComponent={
         isSuccess && !hasNextPage ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
       }

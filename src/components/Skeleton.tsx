@@ -9,7 +9,13 @@ interface SkeletonListProps {
 
 export function SkeletonList({ rowCount = 8, children }: SkeletonListProps): ReactNode {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="shrink overflow-hidden">
+    <View
+      accessible
+      tabIndex={0}
+      role="progressbar"
+      aria-label="Loading"
+      className="shrink overflow-hidden"
+    >
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index}>{children}</View>
       ))}
