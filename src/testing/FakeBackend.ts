@@ -13,6 +13,12 @@ export function buildErrorResponse(status: number, code: ErrorCode) {
   return { errorStatus: status, error: { code, message: `Injected ${code}` } };
 }
 
+function rejectOnAbort(signal: AbortSignal) {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
+  });
+}
+
 /** Answers the app's requests with the handlers of a test. An unhandled route is unreachable. */
 export class FakeBackend {
   readonly baseUrl = 'http://127.0.0.1:4000';
@@ -42,7 +48,7 @@ export class FakeBackend {
     const handler = this.handlers.get(request.route);
     if (!handler) throw new TypeError(`No handler for ${request.route}`);
 
-    const result = await handler(request);
+    const result = await Promise.race([handler(request), rejectOnAbort(init.signal)]);
     return {
       status: result?.errorStatus ?? 200,
       headers: new Map([['X-Server-Time', String(Date.now() + this.clockOffsetMs)]]),
