@@ -8,7 +8,7 @@ import { SkeletonShape } from '@/components/Skeleton';
 import { openThread } from '@/features/posts/actions/openThread';
 import { PostCard } from '@/features/posts/PostCard';
 
-import { UnavailableEntry } from './UnavailableEntry';
+import { UnavailableParent } from './UnavailableEntry';
 
 /** The height reserved above a focused reply, which its parent fills without moving it. */
 export const PARENT_PREVIEW_HEIGHT_PT = 128;
@@ -55,7 +55,7 @@ export function ParentRow({ entry, isOnlyParent }: ParentRowProps): ReactNode {
         <PostCard post={entry.post} variant="parent" contextLabel="Earlier in the thread" />
       ) : (
         <ConnectedRow>
-          <UnavailableEntry entry={entry} />
+          <UnavailableParent entry={entry} />
         </ConnectedRow>
       )}
     </View>

@@ -7,16 +7,17 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { PostCard } from '@/features/posts/PostCard';
 import { useServices } from '@/services/DeviceServices';
+import { getFirstName } from '@/utils/getFirstName';
 
 import { IndentedRow } from './IndentedRow';
 import { getEntryPost } from './threadRows';
 import type { ReplyRow } from './threadRows';
-import { UnavailableEntry } from './UnavailableEntry';
+import { UnavailableReply } from './UnavailableEntry';
 import type { ReplyHighlight } from './useReplyHighlight';
 
 function getParentName(parent: Post | undefined): string {
   if (!parent || parent.moderation?.action === 'collapse') return 'a hidden post';
-  return parent.author.displayName;
+  return getFirstName(parent.author.displayName);
 }
 
 /** Hidden from screen readers, because the label of every reply names its parent. */
@@ -28,6 +29,7 @@ function ParentExcerpt({ parent }: { parent: Post | undefined }): ReactNode {
       <Icon name="return-down-forward" size={15} tone="muted" />
       <Text variant="caption" weight="bold" tone="muted" numberOfLines={1} className="max-w-[70%]">
         To {getParentName(parent)}
+        {excerpt ? ':' : ''}
       </Text>
       <Text variant="caption" weight="medium" tone="muted" numberOfLines={1} className="flex-1">
         {excerpt}
@@ -63,7 +65,7 @@ export function ReplyRowView({ row, highlight }: ReplyRowViewProps): ReactNode {
               onFocus={handleFocus}
             />
           ) : (
-            <UnavailableEntry entry={row.entry} />
+            <UnavailableReply entry={row.entry} />
           )}
         </IndentedRow>
         {isHighlighted && <View className="absolute inset-y-0 left-0 w-1 bg-accentText" />}

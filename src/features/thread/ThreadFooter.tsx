@@ -32,7 +32,7 @@ export function ThreadFooter({ query, minHeight }: ThreadFooterProps): ReactNode
     <View style={{ minHeight }}>
       {query.data ? (
         <Text variant="small" tone="muted" className="px-4 py-7 text-center">
-          {query.data.replies.length > 0 ? 'End of the thread' : 'No replies yet'}
+          {query.data.replies.length > 0 ? 'No other replies' : 'No replies yet'}
         </Text>
       ) : (
         <QueryFallback query={query} skeleton={<ReplyListSkeleton />} />

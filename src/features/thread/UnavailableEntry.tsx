@@ -22,16 +22,31 @@ interface UnavailableEntryProps {
   entry: UnavailableThreadEntry;
 }
 
-/** Replaces a parent or a reply that cannot be shown. */
-export function UnavailableEntry({ entry }: UnavailableEntryProps): ReactNode {
+/** Its icon takes the position of a parent's avatar, on the line that joins the posts. */
+export function UnavailableParent({ entry }: UnavailableEntryProps): ReactNode {
   const { icon, message } = NOTICES[entry.reason];
 
   return (
-    <View className="min-h-14 flex-row items-center gap-2.5 px-4 py-1.5">
-      <View className="mx-1 h-9 w-9 items-center justify-center rounded-full bg-control">
+    <View className="grow flex-row gap-3.5 pb-2 pl-5 pr-4 pt-3.5">
+      <View className="h-9 w-9 items-center justify-center rounded-full bg-control">
         <Icon name={icon} size={18} tone="muted" />
       </View>
-      <Text variant="small" weight="bold" tone="muted" className="flex-1">
+      <View className="flex-1 justify-center rounded-card bg-control px-4 py-3">
+        <Text variant="small" weight="bold" tone="muted">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function UnavailableReply({ entry }: UnavailableEntryProps): ReactNode {
+  const { icon, message } = NOTICES[entry.reason];
+
+  return (
+    <View className="min-h-12 flex-row items-center gap-2.5 pl-4 pr-3">
+      <Icon name={icon} size={19} tone="muted" />
+      <Text variant="small" weight="bold" tone="muted" className="flex-1 py-2">
         {message}
       </Text>
       {entry.reason === 'hiddenByAuthor' && (

@@ -21,8 +21,9 @@ export function countActivity(sortTimes: string[], since: string, until: string)
   const startMs = sinceMs - (sinceMs % bucketMs);
 
   function getBucketIndex(timeMs: number): number {
-    // The network's clock can be ahead of ours.
-    return Math.floor((Math.min(timeMs, untilMs) - startMs) / bucketMs);
+    // The network's clock can be ahead of ours, and the sort time of a repost is approximate.
+    const clampedMs = Math.min(Math.max(timeMs, sinceMs), untilMs);
+    return Math.floor((clampedMs - startMs) / bucketMs);
   }
 
   const bucketIndexes = sortTimes.map((sortTime) => getBucketIndex(Date.parse(sortTime)));

@@ -7,6 +7,7 @@ import type { Post } from '../post/post.validation.js';
 export interface BacklogEntry {
   itemKey: string;
   postUri: string;
+  parentUri?: string;
   sortedAt: string;
   /** The reposter, or else the author. */
   actor: Actor;
@@ -24,11 +25,13 @@ function findLink({ embed, segments }: Post): LinkEmbed | undefined {
   return segment && { type: 'link', uri: segment.uri, title: '', description: '' };
 }
 
-export function mapBacklogEntry({ itemKey, sortedAt, post, repostedBy }: FeedItem): BacklogEntry {
+export function mapBacklogEntry(item: FeedItem): BacklogEntry {
+  const { itemKey, sortedAt, post, parentPost, repostedBy } = item;
   const mediaType = post.embed.media?.type;
   return {
     itemKey,
     postUri: post.uri,
+    parentUri: parentPost?.uri,
     sortedAt,
     actor: repostedBy ?? post.author,
     isRepost: repostedBy !== undefined,

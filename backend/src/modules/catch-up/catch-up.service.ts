@@ -69,11 +69,15 @@ export async function continueCatchUp(account: AccountContext, id: string): Prom
 }
 
 async function fetchItems(account: AccountContext, entries: BacklogEntry[]): Promise<FeedItem[]> {
-  const postUris = entries.map((entry) => entry.postUri);
-  const posts = await fetchPosts(account, postUris);
-  return entries.flatMap(({ itemKey, postUri, sortedAt, actor, isRepost }) => {
+  const uris = entries.flatMap(({ postUri, parentUri }) =>
+    parentUri ? [postUri, parentUri] : postUri,
+  );
+  const posts = await fetchPosts(account, uris);
+  return entries.flatMap(({ itemKey, postUri, parentUri, sortedAt, actor, isRepost }) => {
     const post = posts.find(({ uri }) => uri === postUri);
-    return post ? { itemKey, sortedAt, post, repostedBy: isRepost ? actor : undefined } : [];
+    const parentPost = posts.find(({ uri }) => uri === parentUri);
+    const repostedBy = isRepost ? actor : undefined;
+    return post ? { itemKey, sortedAt, post, parentPost, repostedBy } : [];
   });
 }
 

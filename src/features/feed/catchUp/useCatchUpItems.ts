@@ -24,8 +24,7 @@ export function useCatchUpItems(
   const { api, queryClient } = useAccountScope();
   const query = useInfiniteQuery({
     ...cursorPagingOptions,
-    // Under `feed`, so that a moderation change refetches it with the other feeds.
-    queryKey: ['feed', 'catchUp', catchUpId, filter],
+    queryKey: ['catchUpItems', catchUpId, filter],
     queryFn: filter
       ? ({ pageParam: cursor, signal }) =>
           fetchCatchUpItems(api, catchUpId, { ...filter, cursor }, signal)
@@ -38,5 +37,5 @@ export function useCatchUpItems(
     if (isExpired) void queryClient.resetQueries({ queryKey: CATCH_UP_QUERY_KEY });
   }, [isExpired, queryClient]);
 
-  return { query, items: flattenPages(query.data?.pages, (item) => item.itemKey) };
+  return { query, items: flattenPages(query.data?.pages, (item) => item.post.uri) };
 }
