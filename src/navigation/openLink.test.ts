@@ -48,14 +48,17 @@ it('does not open a script URL', async () => {
   expect(getBrowserUrls()).toEqual([]);
 });
 
-it.each(['the menu', 'Example.com/a-long-pa...', 'https://www.example.com', 'Node.js'])(
-  'does not ask when the text is "%s"',
-  async (displayText) => {
-    await openLink('https://example.com/menu', displayText);
+it.each([
+  'the menu',
+  'Example.com/a-long-pa...',
+  'https://www.example.com',
+  'example.com/menu.pdf',
+  'version 1.2',
+])('does not ask when the text is "%s"', async (displayText) => {
+  await openLink('https://example.com/menu', displayText);
 
-    expect(getBrowserUrls()).toHaveLength(1);
-  },
-);
+  expect(getBrowserUrls()).toHaveLength(1);
+});
 
 describe('a link whose text names another host', () => {
   it.each(['example.org', 'Sign in at EXAMPLE.ORG', 'example\u200B.org', 'ｅｘａｍｐｌｅ.org'])(
@@ -68,6 +71,12 @@ describe('a link whose text names another host', () => {
       );
     },
   );
+
+  it('asks whatever the top-level domain is', () => {
+    void openLink('https://newsletter.example/winter', 'library.example/winter');
+
+    expect(dialogStore.getState().dialog).not.toBeNull();
+  });
 
   it('opens after confirmation', async () => {
     const opening = openLink('https://example.com/menu', 'example.org');

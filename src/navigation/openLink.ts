@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { getCustomTabsSupportingBrowsersAsync, openBrowserAsync } from 'expo-web-browser';
-import { find as findLinks } from 'linkifyjs';
 import { Platform } from 'react-native';
 
 import { confirmAction } from '@/components/dialog';
@@ -8,6 +7,9 @@ import { showToast } from '@/components/toast';
 
 import { getLinkRoute } from './getLinkRoute';
 import { parseLink, parseWebUrl } from './parseLink';
+
+/** Accepts any top-level domain, because a list of them would let an unlisted one pass unchecked. */
+const HOST_PATTERN = /(?:[\p{L}\p{M}\d-]+\.)+\p{L}{2,}/u;
 
 function showLinkFailure(): void {
   showToast({ icon: 'alert-circle-outline', message: "Couldn't open that link." });
@@ -19,9 +21,14 @@ function getSiteHost(url: URL): string {
 
 /** Returns a host that `displayText` names and that is not the host of `destination`. */
 function findMismatchedHost(displayText: string, destination: URL): string | undefined {
-  const visibleText = displayText.normalize('NFKC').replace(/\p{Cf}/gu, '');
-  return findLinks(visibleText, 'url')
-    .flatMap(({ href }) => parseWebUrl(href) ?? [])
+  const visibleText = displayText
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\p{Cf}/gu, '');
+  return visibleText
+    .split(/\s+/)
+    .flatMap((word) => HOST_PATTERN.exec(word)?.[0] ?? [])
+    .flatMap((host) => parseWebUrl(host) ?? [])
     .map(getSiteHost)
     .find((host) => host !== getSiteHost(destination));
 }
