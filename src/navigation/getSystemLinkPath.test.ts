@@ -1,4 +1,8 @@
+import { readdirSync } from 'node:fs';
+
 import { redirectSystemPath } from '../../app/+native-intent';
+
+const SHARED_SCREEN_DIRECTORY = 'app/(account)/(tabs)/(home,explore,notifications,chats,me)';
 
 const postUri = encodeURIComponent('at://mira.test/app.bsky.feed.post/3kaaa');
 const listUri = encodeURIComponent('at://mira.test/app.bsky.graph.list/3kaaa');
@@ -22,6 +26,16 @@ it.each([
   ['dogear://intent/compose?text=%23maps%20%26%20more', '/compose?text=%23maps%20%26%20more'],
 ])('redirects %s to %s', (path, expected) => {
   expect(redirectSystemPath({ path })).toBe(expected);
+});
+
+it('names a tab for every screen that the tabs share', () => {
+  const segments = readdirSync(SHARED_SCREEN_DIRECTORY)
+    .map((fileName) => fileName.replace('.tsx', ''))
+    .filter((segment) => segment !== '_layout');
+
+  const paths = segments.map((segment) => redirectSystemPath({ path: `dogear://${segment}` }));
+
+  expect(paths.filter((path) => !/^\/\((home|chats)\)/.test(path))).toEqual([]);
 });
 
 it.each([
