@@ -1,7 +1,9 @@
+import { BLUESKY_WEB_URL } from '@/config/urls';
 import { formatAppUrl } from '@/navigation/formatLink';
 import { parseLink } from '@/navigation/parseLink';
 import type { BlueskyLink } from '@/navigation/parseLink';
 
+const BLUESKY_HOST = new URL(BLUESKY_WEB_URL).host;
 const REWRITTEN_LINK_TYPES: BlueskyLink['type'][] = ['post', 'profile', 'invite'];
 
 /** Returns undefined unless `url` leads to a Bluesky post, profile or invite. */
@@ -25,9 +27,11 @@ export function startRewritingLinks(root: Element): () => void {
   const rewritesByAnchor = new WeakMap<HTMLAnchorElement, { webUrl: string; appUrl: string }>();
 
   function rewriteAnchor(anchor: HTMLAnchorElement): void {
+    // A page can have thousands of other links, which are not worth parsing.
+    if (!anchor.host.endsWith(BLUESKY_HOST)) return;
     const appUrl = getAppUrl(anchor.href);
     // A link in an editor is part of what the user is writing to someone else.
-    if (!appUrl || appUrl === anchor.href || anchor.isContentEditable) return;
+    if (!appUrl || anchor.isContentEditable) return;
     rewritesByAnchor.set(anchor, { webUrl: anchor.href, appUrl });
     anchor.href = appUrl;
   }
