@@ -18,8 +18,8 @@ interface HashtagScreenProps {
 
 function AuthorFilter({ author }: { author: string }): ReactNode {
   return (
-    <View className="flex-row items-center gap-3 bg-accentTint px-4">
-      <Text variant="small" weight="bold" numberOfLines={1} className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 bg-accentTint px-4">
+      <Text variant="small" weight="bold" numberOfLines={1} className="shrink py-1">
         From @{author}
       </Text>
       <Button

@@ -68,6 +68,7 @@ export function ExploreSections({ header }: { header: ReactNode }): ReactNode {
 
   return (
     <ScrollView
+      tabIndex={0}
       refreshControl={<RefreshControl {...refreshProps} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -73,8 +73,8 @@ export function SuggestedFeedCardSkeleton(): ReactNode {
 
 export function SuggestedFeedRow({ feed }: FeedProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-3 px-4">
-      <FeedLink feed={feed} className="flex-1 flex-row items-center gap-3 py-2.5">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4">
+      <FeedLink feed={feed} className="min-w-52 flex-1 flex-row items-center gap-3 py-2.5">
         <Avatar uri={feed.avatarUrl} size={56} shape="square" fallbackIcon="albums" />
       </FeedLink>
       <PinFeedButton feed={feed} />
