@@ -28,8 +28,8 @@ test("muting reposts on a profile removes them from Following and keeps the pers
 }) => {
   const { reader, author } = await createReaderAndAuthor();
   const subject = await createPost(await createUser('Noor'), 'A reposted post');
-  await createPost(author, 'An own post');
-  await putRecords(author, 'app.bsky.feed.repost', [{ subject }]);
+  const ownPost = await createPost(author, 'An own post');
+  await putRecords(author, 'app.bsky.feed.repost', [{ subject }, { subject: ownPost }]);
   await signIn(page, reader);
   await expect(getFollowingPosts(page)).toHaveCount(2);
 

@@ -4,13 +4,14 @@ import { getProfileTab } from './support/accounts';
 import { signIn } from './support/app';
 import { ROOT_DIRECTORY } from './support/environment';
 import { createPost, createUser } from './support/network';
+import { openProfile } from './support/profile';
 import { expect, test } from './support/test';
 import { createNumberedPosts } from './support/timeline';
 
 test('following an account adds the user to its followers', async ({ page }) => {
   const [user, target] = await Promise.all([createUser(), createUser('Ash')]);
   await signIn(page, user);
-  await page.goto(`/profile/${target.handle}`);
+  await openProfile(page, target.handle);
 
   await page.getByRole('button', { name: 'Follow Ash' }).click();
   await page.getByRole('button', { name: '1 Follower' }).click();
@@ -22,7 +23,7 @@ test("a block hides the account's posts until it is lifted", async ({ page }) =>
   const [user, target] = await Promise.all([createUser(), createUser('Ash')]);
   await createPost(target, 'A post');
   await signIn(page, user);
-  await page.goto(`/profile/${target.handle}`);
+  await openProfile(page, target.handle);
 
   await page.getByRole('button', { name: 'Profile options' }).click();
   await page.getByRole('button', { name: 'Block account' }).click();

@@ -2,6 +2,7 @@ import { captureScreen, failRequests, signInForCapture, stallRequests } from './
 import { addAccount, getProfileTab, openAccountsSheet, switchAccount } from '../support/accounts';
 import { disconnectBackend, jonas, maya } from '../support/app';
 import { controlNetwork, createUser } from '../support/network';
+import { openProfile } from '../support/profile';
 import { expect, test } from '../support/test';
 
 test('own profile', async ({ page }) => {
@@ -48,7 +49,7 @@ test('other profiles', async ({ page }) => {
     ['prizedraw', 'suspended', 'Account suspended'],
     ['jonas', 'other', 'Follows you'],
   ]) {
-    await page.goto(`/profile/${username}.test`);
+    await openProfile(page, `${username}.test`);
     await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
     await captureScreen(page, `profile-${name}`);
   }
@@ -58,7 +59,7 @@ test('other profiles', async ({ page }) => {
 
 test('profile, not loaded', async ({ page }) => {
   await signInForCapture(page, await createUser());
-  await page.goto('/profile/nobody.test');
+  await openProfile(page, 'nobody.test');
   await expect(page.getByText('Account not found')).toBeVisible();
   await captureScreen(page, 'profile-missing');
 

@@ -46,9 +46,8 @@ function isQuotePost(post: Post): boolean {
   return recordType === 'quote' || recordType === 'unavailable';
 }
 
-function isReplyToViewerOrFollowed(view: FeedItemView, viewerDid: string): boolean {
-  const parentAuthor = findParentView(view)?.author;
-  return parentAuthor?.did === viewerDid || parentAuthor?.viewer?.following !== undefined;
+export function isViewerOrFollowed(author: ProfileView | undefined, viewerDid: string): boolean {
+  return author?.did === viewerDid || author?.viewer?.following !== undefined;
 }
 
 /** A reposted reply counts as a repost. Any other reply needs its parent. */
@@ -69,5 +68,5 @@ export function isShownInFollowing(
   filter: FollowingFilter,
 ): boolean {
   if (!matchesFollowingFilter(item, filter) || isMutedRepost(view)) return false;
-  return !item.parentPost || isReplyToViewerOrFollowed(view, filter.viewerDid);
+  return !item.parentPost || isViewerOrFollowed(findParentView(view)?.author, filter.viewerDid);
 }

@@ -6,9 +6,15 @@ import { fetchProfileViews } from '../actor/fetch-profile-views.js';
 import { isBlocked } from '../moderation/actor-decision.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
 import type { ModerationContext } from '../moderation/moderation-context.js';
-import { fetchPosts } from '../post/fetch-posts.js';
+import { fetchPostViews } from '../post/fetch-posts.js';
+import { mapPost } from '../post/post.mapper.js';
 import type { Post } from '../post/post.validation.js';
-import { areRepostsMuted, loadFollowingFilter, matchesFollowingFilter } from './feed-filter.js';
+import {
+  areRepostsMuted,
+  isViewerOrFollowed,
+  loadFollowingFilter,
+  matchesFollowingFilter,
+} from './feed-filter.js';
 import { buildItemKey } from './feed.mapper.js';
 import type { ItemReference, RecheckedItem, RecheckedPost } from './recheck.validation.js';
 
@@ -41,18 +47,22 @@ export async function recheckItems(
   const uris = references.flatMap(({ postUri, parentUri }) =>
     parentUri ? [postUri, parentUri] : postUri,
   );
-  const [posts, reposters] = await Promise.all([
-    fetchPosts(account, uris),
+  const [views, reposters] = await Promise.all([
+    fetchPostViews(account, [...new Set(uris)]),
     fetchReposters(account, references, moderation),
   ]);
-  const postsByUri = new Map(posts.map((post) => [post.uri, post]));
+  const postsByUri = new Map(views.map((view) => [view.uri, mapPost(view, moderation)]));
   const repostersByDid = new Map(reposters.map((actor) => [actor.did, actor]));
+  const followedPostUris = new Set(
+    views.filter(({ author }) => isViewerOrFollowed(author, account.did)).map(({ uri }) => uri),
+  );
 
   return references.flatMap(({ postUri, reposterDid, parentUri }) => {
     const post = postsByUri.get(postUri);
     const repostedBy = reposterDid && repostersByDid.get(reposterDid);
     const parentPost = parentUri && postsByUri.get(parentUri);
-    if (!post || (reposterDid && !repostedBy)) return [];
+    const isRepostHidden = reposterDid !== undefined && !repostedBy;
+    if (!post || (isRepostHidden && !followedPostUris.has(postUri))) return [];
     if (!matchesFollowingFilter({ post, repostedBy, parentPost }, filter)) return [];
 
     return {

@@ -28,7 +28,9 @@ const recheckedItemSchema = z
   .object({
     itemKey: z.string(),
     post: recheckedPostSchema,
-    repostedBy: actorSchema.optional(),
+    repostedBy: actorSchema
+      .optional()
+      .describe('Absent for a hidden repost whose post belongs to Following by itself'),
     parentPost: recheckedPostSchema.optional(),
   })
   .meta({ id: 'RecheckedItem' });

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow';
+
 import { isTransientError } from '@/api/ApiError';
 import type { FeedItem, FeedPage, RecheckedItem } from '@/api/generated/types.gen';
 import { MAX_RECHECK_ITEM_COUNT, recheckItems } from '@/api/recheck';
@@ -74,7 +76,7 @@ function storeResults(did: string, batch: FeedItem[], results: RecheckedItem[]):
       : store.getState().overrides[item.itemKey];
     if (override !== undefined) overrides[item.itemKey] = override;
   }
-  store.setState({ overrides });
+  if (!shallow(overrides, store.getState().overrides)) store.setState({ overrides });
 }
 
 async function recheckNextBatch({ did, api }: AccountScope, signal: AbortSignal): Promise<void> {

@@ -34,8 +34,10 @@ function mergePost(post: Post, { author, moderation, record }: RecheckedPost): P
 }
 
 function mergeItem(item: FeedItem, { post, repostedBy, parentPost }: RecheckedItem): FeedItem {
+  const isReplacedByOriginal = item.repostedBy !== undefined && repostedBy === undefined;
   return {
     ...item,
+    ...(isReplacedByOriginal && { itemKey: item.post.uri, sortedAt: item.post.createdAt }),
     post: mergePost(item.post, post),
     repostedBy,
     parentPost: item.parentPost && parentPost && mergePost(item.parentPost, parentPost),
@@ -51,20 +53,44 @@ export function createOverride(
   return JSON.stringify(mergeItem(item, result)) === JSON.stringify(item) ? undefined : result;
 }
 
-function applyOverride(item: FeedItem, override: ItemOverrides[string]): FeedItem[] {
-  if (override === null) return [];
-  if (override === undefined) return [item];
+function applyOverride(item: FeedItem, override: RecheckedItem | undefined): FeedItem {
+  if (!override) return item;
 
   const previous = overriddenItems.get(item);
   const mergedItem = previous?.override === override ? previous.item : mergeItem(item, override);
   overriddenItems.set(item, { override, item: mergedItem });
-  return [mergedItem];
+  return mergedItem;
+}
+
+/** Inserts `item` at its sort time, unless that time is in a page that is not loaded yet. */
+function insertItem(pages: FeedPage[], item: FeedItem): FeedPage[] {
+  const isOlder = ({ sortedAt }: FeedItem): boolean => sortedAt < item.sortedAt;
+  const targetPage =
+    pages.find(({ items }) => items.some(isOlder)) ??
+    pages.slice(-1).find(({ olderCursor }) => olderCursor === null);
+
+  return pages.map((page) => {
+    if (page !== targetPage) return page;
+    const newerItems = page.items.filter((other) => !isOlder(other));
+    return { ...page, items: [...newerItems, item, ...page.items.filter(isOlder)] };
+  });
 }
 
 export function applyOverrides(pages: FeedPage[], overrides: ItemOverrides): FeedPage[] {
-  return pages.map((page) => {
+  // Posts that were dropped as duplicates of a repost that is now hidden.
+  const originals: FeedItem[] = [];
+
+  const overriddenPages = pages.map((page) => {
     if (page.items.every(({ itemKey }) => overrides[itemKey] === undefined)) return page;
-    const items = page.items.flatMap((item) => applyOverride(item, overrides[item.itemKey]));
+    const items: FeedItem[] = [];
+    for (const loadedItem of page.items) {
+      const override = overrides[loadedItem.itemKey];
+      if (override === null) continue;
+      const item = applyOverride(loadedItem, override);
+      if (item.itemKey === loadedItem.itemKey) items.push(item);
+      else originals.push(item);
+    }
     return { ...page, items };
   });
+  return originals.reduce(insertItem, overriddenPages);
 }

@@ -4,7 +4,6 @@ import { recheckAllItems } from './followingRecheck';
 
 /** The resources whose responses hold moderated posts or people. */
 const MODERATED_RESOURCES = [
-  'catchUp',
   'conversations',
   'feed',
   'notifications',

@@ -1,6 +1,6 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ActorPage, ActorSummary } from '@/api/generated/types.gen';
 import { flattenPages } from '@/api/paging';
@@ -8,11 +8,14 @@ import { ActorRow } from '@/components/ActorRow';
 import type { ListProps } from '@/components/List';
 import { PagedList } from '@/components/PagedList';
 import { ActorListSkeleton } from '@/components/Skeleton';
-import { getProfileRoute } from '@/navigation/routes';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { FollowButton } from './FollowButton';
+import { openProfile } from '../actions/openProfile';
 
 const ESTIMATED_ROW_HEIGHT_PX = 96;
+/** At 100% text size. On a narrower screen the action goes below the name, which it would cut off. */
+const MIN_INLINE_ACTION_WIDTH_PT = 310;
 
 interface ActorListProps extends Partial<ListProps<ActorSummary>> {
   query: UseInfiniteQueryResult<InfiniteData<ActorPage>>;
@@ -25,6 +28,22 @@ function getActorKey({ did }: ActorSummary): string {
   return did;
 }
 
+function ActorListRow({ actor, action }: { actor: ActorSummary; action: ReactNode }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const { textScale } = useTheme();
+  const rowProps = { actor, onPress: () => openProfile(actor.did) };
+
+  if (width >= MIN_INLINE_ACTION_WIDTH_PT * fontScale * textScale) {
+    return <ActorRow {...rowProps} trailing={action} />;
+  }
+  return (
+    <>
+      <ActorRow {...rowProps} />
+      <View className="items-start pb-2.5 pl-[76px] pr-4">{action}</View>
+    </>
+  );
+}
+
 export function ActorList({ query, renderAction, ...listProps }: ActorListProps): ReactNode {
   return (
     <PagedList
@@ -32,10 +51,9 @@ export function ActorList({ query, renderAction, ...listProps }: ActorListProps)
       items={flattenPages(query.data?.pages, getActorKey)}
       keyExtractor={getActorKey}
       renderItem={(actor) => (
-        <ActorRow
+        <ActorListRow
           actor={actor}
-          onPress={() => router.push(getProfileRoute(actor.did))}
-          trailing={renderAction ? renderAction(actor) : <FollowButton actor={actor} />}
+          action={renderAction ? renderAction(actor) : <FollowButton actor={actor} />}
         />
       )}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
