@@ -7,22 +7,23 @@ import { WORKPLACE_SERIES } from './workplace-series.js';
 const MINUTES_PER_DAY = 24 * 60;
 const FIRST_DAY_OFFSET = 2;
 const DAY_COUNT = 30;
-const PICTURE_INTERVAL_DAYS = 10;
 
 function generateSeries(
-  { author, openings, endings, picture }: HistorySeries,
+  { author, openings, endings, pictures }: HistorySeries,
   seriesIndex: number,
 ): SeedPost[] {
   const random = createRandom(`history/${author}`);
+  const intervalDays = Math.floor(DAY_COUNT / pictures.length);
   return Array.from({ length: DAY_COUNT }, (_, dayIndex) => {
     const daysAgo = FIRST_DAY_OFFSET + dayIndex + random.getNumber(0, 1);
     const text = `${getCyclicItem(openings, dayIndex)} ${getCyclicItem(endings, dayIndex)}`;
-    const hasPicture = (dayIndex + seriesIndex) % PICTURE_INTERVAL_DAYS === 0;
+    const isPictureDay = (dayIndex + seriesIndex) % intervalDays === 0;
+    const picture = isPictureDay ? pictures[Math.floor(dayIndex / intervalDays)] : undefined;
     return definePost(
       author,
       Math.round(daysAgo * MINUTES_PER_DAY),
       text,
-      hasPicture ? { images: [picture] } : {},
+      picture ? { images: [picture] } : {},
     );
   });
 }

@@ -6,5 +6,6 @@ export interface HistorySeries {
   author: Username;
   openings: string[];
   endings: string[];
-  picture: Picture;
+  /** Each is used once, at even intervals. */
+  pictures: Picture[];
 }

@@ -31,12 +31,21 @@ export const OUTDOOR_SERIES: HistorySeries[] = [
       'My predecessor was right and I am furious.',
       'Lost one pencil, location known to within a metre.',
     ],
-    picture: definePicture(
-      'contourMap',
-      'spring',
-      'wide',
-      'A draft contour map with the day’s route in red.',
-    ),
+    pictures: [
+      definePicture('lake', 'spring', 'wide', 'A still lake between green hills.'),
+      definePicture('forest', 'winter', 'wide', 'Snow on the pines along the forest edge.'),
+      definePicture('dunes', 'sunset', 'wide', 'Dunes that have moved since the last survey.'),
+      definePicture('coast', 'dawn', 'wide', 'The lighthouse at first light.'),
+      definePicture('mountains', 'night', 'wide', 'The ridge under the first stars.'),
+      definePicture('metroMap', 'spring', 'wide', 'A draft of a transit diagram with five lines.'),
+      definePicture('lake', 'sunset', 'wide', 'The lake turning orange at the end of the day.'),
+      definePicture(
+        'contourMap',
+        'spring',
+        'wide',
+        'A draft contour map with the day’s route in red.',
+      ),
+    ],
   },
   {
     author: 'jonas',
@@ -67,7 +76,11 @@ export const OUTDOOR_SERIES: HistorySeries[] = [
       'I have split enough wood to feel wise.',
       'Still the best job I’ve ever been cold at.',
     ],
-    picture: definePicture('forest', 'dawn', 'wide', 'Violet ridges and pines seen from the hut.'),
+    pictures: [
+      definePicture('mountains', 'winter', 'wide', 'Fresh snow on the summits.'),
+      definePicture('lake', 'night', 'wide', 'The lake below the hut after dark.'),
+      definePicture('forest', 'dawn', 'wide', 'Violet ridges and pines seen from the hut.'),
+    ],
   },
   {
     author: 'ines',
@@ -98,7 +111,11 @@ export const OUTDOOR_SERIES: HistorySeries[] = [
       'I now know everything about a stranger’s divorce.',
       'Missed the connection, gained a town.',
     ],
-    picture: definePicture('train', 'sunset', 'wide', 'A red train on a viaduct at sunset.'),
+    pictures: [
+      definePicture('coast', 'spring', 'wide', 'A green coast seen from the train.'),
+      definePicture('skyline', 'night', 'wide', 'Arriving in the city after dark.'),
+      definePicture('train', 'sunset', 'wide', 'A red train on a viaduct at sunset.'),
+    ],
   },
   {
     author: 'atlas',
@@ -129,7 +146,7 @@ export const OUTDOOR_SERIES: HistorySeries[] = [
       'signpost turned the right way round again. Very funny.',
       'all clear, and the light at four is worth waiting for.',
     ],
-    picture: definePicture('forest', 'noon', 'wide', 'Pines and teal hills along the trail.'),
+    pictures: [definePicture('forest', 'noon', 'wide', 'Pines and teal hills along the trail.')],
   },
   {
     author: 'ronan',
@@ -160,6 +177,6 @@ export const OUTDOOR_SERIES: HistorySeries[] = [
       'The rocks remain where they were.',
       'Said “well now” aloud at about four.',
     ],
-    picture: definePicture('coast', 'winter', 'wide', 'The lighthouse above a cold blue sea.'),
+    pictures: [definePicture('coast', 'winter', 'wide', 'The lighthouse above a cold blue sea.')],
   },
 ];

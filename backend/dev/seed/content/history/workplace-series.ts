@@ -31,7 +31,7 @@ export const WORKPLACE_SERIES: HistorySeries[] = [
       'Someone has knitted a hat for the bollard.',
       'Findings: people would like it to come more often.',
     ],
-    picture: definePicture('skyline', 'dawn', 'wide', 'The city from the river at dawn.'),
+    pictures: [definePicture('skyline', 'dawn', 'wide', 'The city from the river at dawn.')],
   },
   {
     author: 'sam',
@@ -62,12 +62,9 @@ export const WORKPLACE_SERIES: HistorySeries[] = [
       'Somebody read it! They had a correction.',
       'Rewarded myself in advance, to be safe.',
     ],
-    picture: definePicture(
-      'gingerCat',
-      'winter',
-      'landscape',
-      'Biscuit supervises from the windowsill.',
-    ),
+    pictures: [
+      definePicture('gingerCat', 'winter', 'landscape', 'Biscuit supervises from the windowsill.'),
+    ],
   },
   {
     author: 'ruth',
@@ -98,7 +95,7 @@ export const WORKPLACE_SERIES: HistorySeries[] = [
       'five pounds and the word “sorry”.',
       'a list of baby names, all crossed out but Ruth.',
     ],
-    picture: definePicture('bookshelf', 'sunset', 'wide', 'The returns shelves, full again.'),
+    pictures: [definePicture('bookshelf', 'sunset', 'wide', 'The returns shelves, full again.')],
   },
   {
     author: 'mateo',
@@ -129,12 +126,14 @@ export const WORKPLACE_SERIES: HistorySeries[] = [
       'One complaint: it ended.',
       'Tomorrow, something with less washing-up.',
     ],
-    picture: definePicture(
-      'tart',
-      'sunset',
-      'landscape',
-      'Today’s dessert: citrus tart on a red checked cloth.',
-    ),
+    pictures: [
+      definePicture(
+        'tart',
+        'sunset',
+        'landscape',
+        'Today’s dessert: citrus tart on a red checked cloth.',
+      ),
+    ],
   },
   {
     author: 'kwame',
@@ -165,11 +164,13 @@ export const WORKPLACE_SERIES: HistorySeries[] = [
       '“Did the dinosaurs get to make a wish?”',
       '“Is this your real job?”',
     ],
-    picture: definePicture(
-      'lake',
-      'night',
-      'wide',
-      'Stars and the moon over the lake by the observatory.',
-    ),
+    pictures: [
+      definePicture(
+        'lake',
+        'night',
+        'wide',
+        'Stars and the moon over the lake by the observatory.',
+      ),
+    ],
   },
 ];
