@@ -43,7 +43,6 @@ test('other profiles', async ({ page }) => {
   for (const [username, name, expectedText] of [
     ['wilhelmina', 'long-name', 'Follows you'],
     ['brad', 'muted', 'Muted'],
-    ['quietreader', 'empty', 'No posts yet'],
     ['gary', 'blocked', 'You have blocked this account'],
     ['victor', 'blocked-by', 'This account has blocked you'],
     ['prizedraw', 'suspended', 'Account suspended'],
@@ -57,7 +56,7 @@ test('other profiles', async ({ page }) => {
   await captureScreen(page, 'profile-menu');
 });
 
-test('profile, not loaded', async ({ page }) => {
+test('profile, without content', async ({ page }) => {
   await signInForCapture(page, await createUser());
   await openProfile(page, 'nobody.test');
   await expect(page.getByText('Account not found')).toBeVisible();
@@ -71,6 +70,11 @@ test('profile, not loaded', async ({ page }) => {
   await stallRequests(page, '/profiles/**');
   await page.getByRole('button', { name: 'Try again' }).click();
   await captureScreen(page, 'profile-loading');
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await captureScreen(page, 'profile-empty');
 });
 
 test('accounts', async ({ page }) => {

@@ -15,7 +15,7 @@ export function BlockedProfile({ profile }: { profile: Profile }): ReactNode {
 
   return (
     <ProfileFrame profile={profile}>
-      <ScrollView contentContainerClassName="grow">
+      <ScrollView tabIndex={0} contentContainerClassName="grow">
         <ProfileIdentity profile={profile} />
         {isBlockedBy && !isBlocking ? (
           <EmptyState

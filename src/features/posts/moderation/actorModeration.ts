@@ -65,10 +65,6 @@ export async function setRestriction(
   await applyRestriction(scope, actor, restriction);
 }
 
-export function muteActor(scope: AccountScope, actor: Actor): Promise<void> {
-  return setRestriction(scope, actor, { type: 'mute', isActive: true });
-}
-
 export function blockActor(scope: AccountScope, actor: Actor): Promise<void> {
   return setRestriction(scope, actor, { type: 'block', isActive: true });
 }
