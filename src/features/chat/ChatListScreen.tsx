@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { useCurrentAccount } from '@/auth/AccountScope';
 import { EmptyState } from '@/components/EmptyState';
@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TabHeader } from '@/components/TabHeader';
+import { memoizeByAccount } from '@/storage/instanceCache';
 
 import { ChatAccessGate } from './ChatAccessGate';
 import { ConversationList } from './list/ConversationList';
@@ -16,21 +17,29 @@ import { filterConversations } from './list/filterConversations';
 import { RequestsRow } from './list/RequestsRow';
 import { useConversations } from './list/useConversations';
 
+/** Outlives the screen, which remounts when a tablet rotates. */
+const getSearchTextStore = memoizeByAccount(() => createStore(() => ''));
+
 function openNewChat(): void {
   router.push('/messages/new');
 }
 
 export function ChatListScreen(selectionProps: ConversationSelectionProps): ReactNode {
-  const { hasChatAccess } = useCurrentAccount();
+  const { did, hasChatAccess } = useCurrentAccount();
   const { query, conversations } = useConversations('accepted');
-  const [searchText, setSearchText] = useState('');
+  const searchTextStore = getSearchTextStore(did);
+  const searchText = useStore(searchTextStore);
   const isSearching = searchText.trim() !== '';
   const newChatButton = <IconButton icon="create-outline" label="New chat" onPress={openNewChat} />;
 
   return (
     <Screen header={<TabHeader title="Chats" trailing={hasChatAccess && newChatButton} />}>
       <ChatAccessGate>
-        <SearchField placeholder="Search chats" value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          placeholder="Search chats"
+          value={searchText}
+          onChangeText={(text) => searchTextStore.setState(text)}
+        />
         <ConversationList
           {...selectionProps}
           query={query}

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 
 import { getConversationKey, leaveConversation } from '@/api/conversations';
 import type { Conversation } from '@/api/generated/types.gen';
@@ -30,6 +31,7 @@ export function useLeaveConversation(
   onLeft?: () => void,
 ): (conversation: Conversation) => Promise<void> {
   const { api, did, queryClient } = useAccountScope();
+  const navigation = useNavigation();
   const { mutate } = useMutation({
     mutationFn: (convoId: string) => leaveConversation(api, convoId),
     onSuccess: (_result, convoId) => {
@@ -38,7 +40,7 @@ export function useLeaveConversation(
         queryKey: getConversationKey(convoId),
         refetchType: 'none',
       });
-      onLeft?.();
+      if (navigation.isFocused()) onLeft?.();
     },
     onError: showErrorToast,
   });

@@ -52,11 +52,11 @@ const DIRECT_CHATS: SeedChat[] = [
     members: ['maya'],
     messages: [
       createMessage('ines', DAY + 200, 'Bookings for the spring sleeper open tomorrow at eight'),
-      createMessage('ines', DAY + 199, 'Read this first', { postKey: 'sleeperTips' }),
       createMessage('maya', DAY + 170, 'Alarm set. Lower bunk or upper?', {
         reactions: { '👍': ['ines'] },
       }),
       createMessage('ines', DAY + 160, 'Lower, always. You get the window.'),
+      createMessage('ines', 87, 'I wrote this with you in mind', { postKey: 'sleeperTips' }),
       createMessage('ines', 86, 'Did you get the sleeper tickets?', { isFirstUnread: true }),
     ],
   },

@@ -52,10 +52,9 @@ export function MessageList({ query, rows, ...rowContext }: MessageListProps): R
   );
 
   return (
-    <View className="flex-1">
+    <View testID="message-list" className="flex-1">
       <List
         ref={listRef}
-        testID="message-list"
         items={rows}
         dataKey={String(isLoaded)}
         keyExtractor={({ key }) => key}

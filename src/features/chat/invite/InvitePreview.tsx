@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessages';
-import type { ValidInvite } from '@/api/generated/types.gen';
+import type { Invite, ValidInvite } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { formatQuantity } from '@/utils/formatCount';
 
 import { useInviteAction } from './useInviteAction';
+import { closeAndOpenConversation } from '../chatRoutes';
 
 const STATE_TEXTS: Record<ValidInvite['state'], { note?: string; actionLabel?: string }> = {
   open: { actionLabel: 'Join' },
@@ -22,6 +23,10 @@ const STATE_TEXTS: Record<ValidInvite['state'], { note?: string; actionLabel?: s
   followRequired: { note: 'Only people that the owner follows can join this group.' },
   member: { note: "You're already a member.", actionLabel: 'Open chat' },
 };
+
+function openJoinedChat(invite: Invite): void {
+  if (invite.state === 'member') closeAndOpenConversation({ id: invite.convoId });
+}
 
 export function InvitePreview({ invite }: { invite: ValidInvite }): ReactNode {
   const { state, name, owner, memberCount } = invite;
@@ -57,7 +62,7 @@ export function InvitePreview({ invite }: { invite: ValidInvite }): ReactNode {
           variant={state === 'pending' ? 'secondary' : 'primary'}
           size="large"
           isLoading={action.isPending}
-          onPress={() => action.mutate()}
+          onPress={() => action.mutate(undefined, { onSuccess: openJoinedChat })}
         />
       )}
     </View>

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -33,6 +34,8 @@ export function InviteSheet({ code }: { code: string }): ReactNode {
   const query = useQuery(getInviteQueryOptions(useAccountScope().api, code));
   const invite = query.data;
   const isJoinable = invite?.state === 'open' || invite?.state === 'approvalRequired';
+  // A sheet would cover the Sign-in screen that ChatAccessGate opens.
+  if (!useIsFocused()) return null;
 
   return (
     <Sheet title="Group invite" isTitleVisible={false} onClose={navigateBack}>

@@ -7,9 +7,7 @@ import type { Invite, ValidInvite } from '@/api/generated/types.gen';
 import { getInviteQueryOptions, joinGroup, withdrawJoinRequest } from '@/api/invites';
 import { useAccountScope } from '@/auth/AccountScope';
 
-import { closeAndOpenConversation } from '../chatRoutes';
-
-/** Joins the group and opens it, or withdraws the request if one is pending. */
+/** Joins the group, or withdraws the request if one is pending. */
 export function useInviteAction(invite: ValidInvite): UseMutationResult<Invite, Error, void> {
   const { api, queryClient } = useAccountScope();
   const { code, state, convoId } = invite;
@@ -24,12 +22,11 @@ export function useInviteAction(invite: ValidInvite): UseMutationResult<Invite, 
       return state === 'pending' ? withdrawJoinRequest(api, code) : joinGroup(api, code);
     },
     onSuccess: (newInvite) => {
-      if (newInvite.state !== 'member') {
+      if (newInvite.state === 'member') {
+        void queryClient.invalidateQueries({ queryKey: getConversationKey(convoId) });
+      } else {
         showInvite(newInvite);
-        return;
       }
-      void queryClient.invalidateQueries({ queryKey: getConversationKey(convoId) });
-      closeAndOpenConversation({ id: convoId });
     },
     onError: (error) => {
       if (hasErrorCode(error, 'INVITE_INVALID')) showInvite({ code, state: 'invalid' });

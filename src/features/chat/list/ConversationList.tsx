@@ -2,13 +2,14 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { useScrollToTop } from 'expo-router';
 import { useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Conversation } from '@/api/generated/types.gen';
 import { PagedList } from '@/components/PagedList';
-import { ActorListSkeleton } from '@/components/Skeleton';
 
 import { openConversation } from '../chatRoutes';
 import { useConversationMenu } from '../useConversationMenu';
+import { ConversationListSkeleton } from './ConversationListSkeleton';
 import { ConversationRow } from './ConversationRow';
 import type { ConversationsState } from './useConversations';
 
@@ -52,8 +53,8 @@ export function ConversationList({
         />
       )}
       keyboardDismissMode="on-drag"
-      ListHeaderComponent={header}
-      skeleton={<ActorListSkeleton />}
+      ListHeaderComponent={<View>{header}</View>}
+      skeleton={<ConversationListSkeleton />}
       emptyState={emptyState}
       endMessage=""
     />

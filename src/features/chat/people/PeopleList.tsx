@@ -93,10 +93,10 @@ export function PeopleList({ renderHeader, onSelect, renderTrailing }: PeopleLis
     extraData: renderTrailing,
     keyboardDismissMode: 'on-drag',
     ListHeaderComponent: (
-      <>
+      <View>
         {renderHeader?.(prefix)}
         <SectionLabel title={prefix ? 'People' : 'People you follow'} />
-      </>
+      </View>
     ),
   };
 

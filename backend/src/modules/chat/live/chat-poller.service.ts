@@ -11,7 +11,7 @@ import {
   readEvents,
 } from './chat-event.service.js';
 import type { ChatEvent, ChatEventBatch } from './chat-event.validation.js';
-import { sendMessageAlerts } from './message-alerts.js';
+import { discardUndeliveredAlerts, sendMessageAlerts } from './message-alerts.js';
 import { hasOpenConversation } from './open-conversations.js';
 import { CHAT_POLL_TASK, requestChatPoll } from './request-chat-poll.js';
 
@@ -78,6 +78,7 @@ export function createChatPollTask(app: AppContext): PollTask {
       })),
     ],
     onStop: (did) => {
+      discardUndeliveredAlerts(app, did);
       deleteChatCursor(did).catch((error: unknown) => {
         app.logger.error({ err: error }, 'Failed to delete a chat cursor');
       });

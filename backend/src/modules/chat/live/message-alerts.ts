@@ -1,4 +1,4 @@
-import type { AccountContext } from '../../../shared/context.js';
+import type { AccountContext, AppContext } from '../../../shared/context.js';
 import { memoizeByApp } from '../../../shared/memoize-by-app.js';
 import { sendPushAlert } from '../../push/push-sender.js';
 import type { PushAlert } from '../../push/push.mapper.js';
@@ -68,4 +68,8 @@ export async function sendMessageAlerts(
       return;
     }
   }
+}
+
+export function discardUndeliveredAlerts(app: AppContext, did: string): void {
+  getUndeliveredAlertsByDid(app).delete(did);
 }
