@@ -99,7 +99,8 @@ test('a retry after a lost response leaves one post', async ({ page }) => {
 
   await getButton(page, 'Post').click();
 
-  await expect(getButton(page, 'View')).toBeVisible();
+  await getButton(page, 'View').click();
+  await expect(page.getByRole('heading', { name: 'Thread' })).toBeVisible();
   expect(await listPostRecords(user)).toHaveLength(1);
 });
 

@@ -13,7 +13,7 @@ import type { LocalFile, LocalImage } from './convertImage';
 
 export type MediaSource = 'library' | 'camera';
 
-export interface PickRequest {
+interface PickRequest {
   source: MediaSource;
   mediaType: 'images' | 'videos';
   maxCount: number;

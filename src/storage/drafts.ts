@@ -70,6 +70,7 @@ export function saveDraft(draft: Draft): Promise<boolean> {
 
 /** Puts a deleted draft back at `index`. */
 export function restoreDraft(draft: Draft, index: number): void {
+  if (listDrafts(draft.accountDid).some(({ id }) => id === draft.id)) return;
   getDraftsStore(draft.accountDid).setState(({ drafts }) => ({
     drafts: [...drafts.slice(0, index), draft, ...drafts.slice(index)],
   }));

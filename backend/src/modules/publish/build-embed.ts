@@ -1,4 +1,4 @@
-import type { $Typed, UriString } from '@atproto/lex';
+import type { UriString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
 import type { AccountContext } from '../../shared/context.js';

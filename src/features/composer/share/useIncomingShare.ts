@@ -5,15 +5,21 @@ import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useServices } from '@/services/DeviceServices';
 import type { DeviceServices } from '@/services/DeviceServices';
 
-import { selectPost, trackAttachment, updatePost } from '../editor/editorStore';
+import { selectIsPublishing, selectPost, trackAttachment, updatePost } from '../editor/editorStore';
 import type { Editor } from '../editor/editorStore';
 import { attachLinks } from '../embeds/attachLinks';
 import { attachFiles } from '../media/attachFiles';
+import { showRefusalToast } from '../showRefusalToast';
 
 async function importSharedContent(editor: Editor, services: DeviceServices): Promise<void> {
   const { text, files } = services.incomingShare.readContent();
   const post = selectPost(editor.getState());
   if (!post || (text === '' && files.length === 0)) return;
+  if (selectIsPublishing(editor.getState())) {
+    services.incomingShare.clearContent();
+    showRefusalToast('Share that again once this post has been sent.');
+    return;
+  }
 
   updatePost(editor, post.id, { text: [post.text, text].filter(Boolean).join('\n') });
   await trackAttachment(editor, attachFiles(editor, services, post.id, files));
