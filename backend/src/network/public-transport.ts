@@ -54,6 +54,7 @@ export async function fetchPublicAddress(url: URL, init: TransportInit): Promise
     signal,
     dispatcher,
     duplex: 'half',
-    redirect: 'manual',
+    // Without both options, fetch keeps a copy of the whole body in case it must send it again.
+    ...(body ? { redirect: 'error', window: null } : { redirect: 'manual' }),
   });
 }
