@@ -1,11 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Thread } from '@/api/generated/types.gen';
 import { QueryFallback } from '@/components/QueryFallback';
 import { SkeletonList, SkeletonShape } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+
+import type { ThreadState } from './useThread';
 
 function ReplyListSkeleton(): ReactNode {
   return (
@@ -22,21 +22,14 @@ function ReplyListSkeleton(): ReactNode {
   );
 }
 
-interface ThreadFooterProps {
-  query: UseQueryResult<Thread>;
-  minHeight: number;
-}
+export function ThreadFooter({ query, rows }: Pick<ThreadState, 'query' | 'rows'>): ReactNode {
+  const lastRowType = rows.at(-1)?.type;
+  if (!query.data) return <QueryFallback query={query} skeleton={<ReplyListSkeleton />} />;
+  if (lastRowType === 'moreReplies') return null;
 
-export function ThreadFooter({ query, minHeight }: ThreadFooterProps): ReactNode {
   return (
-    <View style={{ minHeight }}>
-      {query.data ? (
-        <Text variant="small" tone="muted" className="px-4 py-7 text-center">
-          {query.data.replies.length > 0 ? 'No other replies' : 'No replies yet'}
-        </Text>
-      ) : (
-        <QueryFallback query={query} skeleton={<ReplyListSkeleton />} />
-      )}
-    </View>
+    <Text variant="small" tone="muted" className="px-4 py-7 text-center">
+      {lastRowType === 'reply' ? 'End of the thread' : 'No replies yet'}
+    </Text>
   );
 }

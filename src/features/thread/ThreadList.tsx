@@ -1,7 +1,7 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { List } from '@/components/List';
 import { PlayingPostsContext, useVideoVisibility } from '@/features/posts/embeds/videoVisibility';
@@ -60,7 +60,11 @@ export function ThreadList({ query, rows, expandReplies }: ThreadState): ReactNo
         showImmediately
         initialScrollIndex={initialScroll}
         maintainVisibleContentPosition={VIEWPORT_STABILITY}
-        ListFooterComponent={<ThreadFooter query={query} minHeight={footerMinHeight} />}
+        ListFooterComponent={
+          <View style={{ minHeight: footerMinHeight }}>
+            <ThreadFooter query={query} rows={rows} />
+          </View>
+        }
         {...listProps}
         {...viewabilityProps}
         {...refreshProps}

@@ -5,5 +5,5 @@ import { FeedPreviewScreen } from '@/features/feed/pinned/FeedPreviewScreen';
 
 export default function FeedPreviewRoute(): ReactNode {
   const { uri } = useLocalSearchParams<{ uri: string }>();
-  return <FeedPreviewScreen feedUri={uri} />;
+  return <FeedPreviewScreen key={uri} feedUri={uri} />;
 }

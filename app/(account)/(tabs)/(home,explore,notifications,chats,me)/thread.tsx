@@ -5,5 +5,5 @@ import { ThreadScreen } from '@/features/thread/ThreadScreen';
 
 export default function ThreadRoute(): ReactNode {
   const { uri } = useLocalSearchParams<{ uri: string }>();
-  return <ThreadScreen postUri={uri} />;
+  return <ThreadScreen key={uri} postUri={uri} />;
 }

@@ -13,7 +13,7 @@ import { useReorderFeeds } from './useReorderFeeds';
 
 function FollowingRow(): ReactNode {
   return (
-    <View accessible className="flex-row items-center gap-3 px-4 py-2">
+    <View accessible className="flex-row items-center gap-3 border-b border-border px-4 py-2.5">
       <Avatar uri={undefined} size={44} shape="square" fallbackIcon="home" />
       <View className="flex-1">
         <Text weight="extrabold">Following</Text>

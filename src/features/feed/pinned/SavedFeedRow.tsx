@@ -22,12 +22,12 @@ interface SavedFeedRowProps {
 
 export function SavedFeedRow({ feed, children }: SavedFeedRowProps): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center justify-end pl-4 pr-2.5">
+    <View className="flex-row flex-wrap items-center justify-end border-b border-border pl-4 pr-2.5">
       <Pressable
         role="link"
         disabled={!feed.summary}
         onPress={() => router.push(getFeedRoute(feed.uri))}
-        className="min-w-48 flex-1 flex-row items-center gap-3 py-2"
+        className="min-w-48 flex-1 flex-row items-center gap-3 py-2.5"
       >
         <FeedAvatar feed={feed.summary} size={44} />
         <View className="flex-1">
