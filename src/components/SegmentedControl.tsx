@@ -12,7 +12,11 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: TabsProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-field bg-control">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-field bg-control"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
