@@ -18,13 +18,13 @@ test('turning off full-size previews crops a portrait image square', async ({ pa
   await signIn(page, reader);
   await expect.poll(() => getImageAspectRatio(page)).toBeCloseTo(3 / 4);
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, 'Profile');
   await pressButton(page, 'Settings');
   await pressButton(page, 'Appearance');
   await page.getByRole('switch', { name: 'Full-size image previews' }).uncheck();
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await pressButton(page, 'Home');
 
   await expect.poll(() => getImageAspectRatio(page)).toBeCloseTo(1);
 });
@@ -43,6 +43,26 @@ test('the theme and text size survive a restart', async ({ page }) => {
   await expect(previewText).toHaveCSS('color', 'rgb(237, 244, 246)');
 });
 
+test('the timeline and translation choices are stored', async ({ page }) => {
+  const user = await createUser();
+  await signIn(page, user);
+  await page.goto('/settings');
+
+  await pressButton(page, 'Timeline');
+  await page.getByRole('switch', { name: 'Cloud position sync' }).uncheck();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Translation');
+  await page.getByRole('searchbox').fill('deutsch');
+  await page.getByRole('radio', { name: 'German' }).check();
+
+  const json = await page.evaluate((did) => localStorage.getItem(`${did}/settings`), user.did);
+  expect(JSON.parse(json).state).toMatchObject({
+    cloudSync: false,
+    unifiedReplies: true,
+    translateTo: 'de',
+  });
+});
+
 test('a purchase unlocks a custom accent colour', async ({ page }) => {
   await signIn(page, await createUser());
   await page.goto('/settings/accent');
@@ -50,6 +70,8 @@ test('a purchase unlocks a custom accent colour', async ({ page }) => {
   await pressButton(page, 'Buy Supporter');
   await pressButton(page, 'Grant Supporter');
   await pressButton(page, 'Pick your colour');
+  await page.getByRole('slider', { name: 'Hue' }).click({ position: { x: 40, y: 20 } });
+  await expect(page.getByLabel('Colour code')).not.toHaveValue('#52BAD7');
   await page.getByLabel('Colour code').fill('6b2fa0');
   await pressButton(page, 'Apply');
 

@@ -77,7 +77,7 @@ a:hover {
 }
 
 h1,
-h2,
+summary,
 dt,
 .name {
   color: var(--foreground);
@@ -89,8 +89,10 @@ h1 {
   line-height: 1.2;
 }
 
-h2 {
-  font-size: 1.0625rem;
+summary {
+  margin: -12px 0;
+  padding: 12px 0;
+  cursor: pointer;
 }
 
 footer {

@@ -1,6 +1,5 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 
 import { captureScreen, signInForCapture, stallRequests } from './capture';
 import { disconnectBackend } from '../support/app';
@@ -37,6 +36,10 @@ test('backup', async ({ page }, testInfo) => {
     await mkdir(path.dirname(testInfo.outputPath(name)), { recursive: true });
     await writeFile(testInfo.outputPath(name), content);
   }
-  await page.goto(pathToFileURL(testInfo.outputPath('index.html')).href);
+  // axe cannot read a stylesheet from a file: URL.
+  await page.route('**/extracted/**', (route) =>
+    route.fulfill({ path: testInfo.outputPath(route.request().url().split('/extracted/')[1]) }),
+  );
+  await page.goto('/extracted/index.html');
   await captureScreen(page, 'backup-index-page');
 });

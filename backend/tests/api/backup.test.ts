@@ -1,3 +1,4 @@
+import { formatDidKey, multibaseToBytes, SECP256K1_JWT_ALG } from '@atproto/crypto';
 import { verifyRepoCar } from '@atproto/repo';
 import { app } from '@bsky/sdk/lexicons';
 import { describe, expect, it } from 'vitest';
@@ -20,7 +21,11 @@ async function fetchSigningKey(did) {
   const document = await (
     await network.fetch(new URL(`${network.settings.plcUrl}/${did}`), {})
   ).json();
-  return `did:key:${document.verificationMethod[0].publicKeyMultibase}`;
+  const [{ type, publicKeyMultibase }] = document.verificationMethod;
+  // The real stack's directory publishes a bare secp256k1 key.
+  return type === 'Multikey'
+    ? `did:key:${publicKeyMultibase}`
+    : formatDidKey(SECP256K1_JWT_ALG, multibaseToBytes(publicKeyMultibase));
 }
 
 describe.concurrent('/backup', () => {

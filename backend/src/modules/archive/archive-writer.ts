@@ -3,12 +3,12 @@ import path from 'node:path';
 
 import type { AppContext } from '../../shared/context.js';
 import { formatPageTime } from '../static-page/page-post.js';
-import { copyPageAssets, renderPage } from '../static-page/page-writer.js';
+import { copyPageAssets, renderPage } from '../static-page/page-renderer.js';
 import type { ArchiveContent } from './archive-content.js';
 import { ARCHIVE_FILE_NAMES } from './archive.mapper.js';
 import type { Archive, ArchiveFormat } from './archive.validation.js';
-import { ImageCopier } from './image-copier.js';
 import { renderThreadImage } from './image/thread-image.js';
+import { ImageCopier } from './image-copier.js';
 import { mapPageEntry } from './page-entry.mapper.js';
 import type { PublicThread } from './public-thread.js';
 

@@ -1,7 +1,7 @@
 import type { Request, Response } from 'express';
 
 import { getAccountContext, getAppContext } from '../../shared/request-context.js';
-import { renderPage } from '../static-page/page-writer.js';
+import { renderPage } from '../static-page/page-renderer.js';
 import * as archiveService from './archive.service.js';
 import {
   archiveFileParamsSchema,

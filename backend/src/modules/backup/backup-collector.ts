@@ -9,10 +9,10 @@ import type { Page } from '../../network/lenient-page.js';
 import { readPreferences } from '../../network/preferences.js';
 import { toHttpError } from '../../shared/errors/to-http-error.js';
 import { RepostMuteModel } from '../relationship/repost-mute.model.js';
-import { createDownloadClient, PAGE_SIZE, readAllPages, retryRequest } from './backup-job.js';
-import type { BackupJob } from './backup-job.js';
 import { collectMedia } from './backup-media.js';
 import { POSTS_FILE_NAME, writeBackupPages } from './backup-pages.js';
+import { createDownloadClient, PAGE_SIZE, readAllPages, retryRequest } from './backup-requests.js';
+import type { BackupJob } from './backup-requests.js';
 import type { BackupPart } from './backup.validation.js';
 
 /** JSON allows the line and paragraph separators unescaped, but line readers split at them. */

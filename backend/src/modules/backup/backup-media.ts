@@ -7,8 +7,8 @@ import pMap from 'p-map';
 
 import { HttpError } from '../../shared/errors/http-error.js';
 import { isXrpcResponseError } from '../../shared/errors/xrpc-error.js';
-import { createDownloadClient, readAllPages, retryRequest } from './backup-job.js';
-import type { BackupJob } from './backup-job.js';
+import { createDownloadClient, readAllPages, retryRequest } from './backup-requests.js';
+import type { BackupJob } from './backup-requests.js';
 
 const MEDIA_DIRECTORY = 'media';
 const BLOB_PAGE_SIZE = 1000;

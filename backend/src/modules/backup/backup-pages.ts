@@ -3,10 +3,10 @@ import { open } from 'node:fs/promises';
 import { readSession } from '../session/session-store.js';
 import { formatPageTime } from '../static-page/page-post.js';
 import type { PagePost } from '../static-page/page-post.js';
-import { copyPageAssets, renderPage } from '../static-page/page-writer.js';
-import type { BackupJob } from './backup-job.js';
+import { copyPageAssets, renderPage } from '../static-page/page-renderer.js';
 import { mapBackupPost } from './backup-post.mapper.js';
 import type { PageAuthor } from './backup-post.mapper.js';
+import type { BackupJob } from './backup-requests.js';
 import type { BackupPart } from './backup.validation.js';
 
 export const POSTS_FILE_NAME = 'posts.jsonl';

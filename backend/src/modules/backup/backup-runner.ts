@@ -7,7 +7,7 @@ import type { AccountContext } from '../../shared/context.js';
 import { deleteDirectory } from '../../shared/data-directory.js';
 import { loadAccountContext } from '../session/account-context.js';
 import { collectBackup } from './backup-collector.js';
-import { getBackupDirectory, getZipFile } from './backup-paths.js';
+import { getBackupDirectory, getZipFile } from './backup-files.js';
 import { BackupWriter } from './backup-writer.js';
 import type { BackupModel } from './backup.model.js';
 import { zipDirectory } from './zip-directory.js';

@@ -1,7 +1,7 @@
 import type { StopFunction } from '../../shared/api-module.js';
 import type { AppContext } from '../../shared/context.js';
 import { deleteOrphanDirectories } from '../../shared/data-directory.js';
-import { getBackupsDirectory } from './backup-paths.js';
+import { getBackupsDirectory } from './backup-files.js';
 import { cancelAllBackupRuns } from './backup-runner.js';
 import { BackupModel } from './backup.model.js';
 import { deleteExpiredBackups } from './backup.service.js';

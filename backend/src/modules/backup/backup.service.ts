@@ -6,7 +6,7 @@ import type { WhereOptions } from 'sequelize';
 import type { AccountContext, AppContext } from '../../shared/context.js';
 import { deleteDirectory } from '../../shared/data-directory.js';
 import { HttpError } from '../../shared/errors/http-error.js';
-import { getBackupDirectory, getZipFile } from './backup-paths.js';
+import { getBackupDirectory, getZipFile } from './backup-files.js';
 import { cancelBackupRun, enqueueBackupRun } from './backup-runner.js';
 import { mapBackup } from './backup.mapper.js';
 import { BackupModel } from './backup.model.js';

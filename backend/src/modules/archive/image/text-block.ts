@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import type { PageTextRun } from '../../static-page/page-post.js';
-import { FONT_FILES } from '../../static-page/page-writer.js';
+import { FONT_FILES } from '../../static-page/page-renderer.js';
 import { EMPTY_BLOCK, rasterizeBlock } from './block.js';
 import type { Block } from './block.js';
 import { COLORS } from './colors.js';

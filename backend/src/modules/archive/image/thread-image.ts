@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { HttpError } from '../../../shared/errors/http-error.js';
-import { MARK_FILE } from '../../static-page/page-writer.js';
+import { MARK_FILE } from '../../static-page/page-renderer.js';
 import type { ArchiveContent, ArchiveRow } from '../archive-content.js';
 import { joinBlocks, offsetBlock, overlayBlocks, rasterizeBlock, stackBlocks } from './block.js';
 import type { Block } from './block.js';
