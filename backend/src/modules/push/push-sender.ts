@@ -11,7 +11,7 @@ import type { PushAlert } from './push.mapper.js';
 import { PushDeliveryModel } from './push.model.js';
 import type { PushWebhookPayload } from './push.validation.js';
 
-export const MAX_ALERT_AGE_MS = 24 * 60 * 60_000;
+const MAX_ALERT_AGE_MS = 24 * 60 * 60_000;
 /** Longer than `MAX_ALERT_AGE_MS`, so that an alert expires before the record of its delivery. */
 const DELIVERY_RETENTION_MS = 2 * MAX_ALERT_AGE_MS;
 
