@@ -34,7 +34,7 @@ describe('the chat list', () => {
     await socket.emitWithAck('reaction.add', { convoId, messageId, value: '😂' });
 
     const [{ preview }] = await listConversations(sender);
-    expect(preview).toBe('Reacted 😂 to “\u2068Uphill\u2069”');
+    expect(preview).toBe('Reacted 😂 to “\u200E\u2068Uphill\u2069”');
   });
 
   it('has no unread messages after the chat is marked as read', async () => {

@@ -63,7 +63,7 @@ describe('a group', () => {
 
     await owner.api.post(`/groups/${convoId}/members`).send({ memberDids: [newMember.did] });
 
-    expect(await listTexts(newMember, convoId)).toEqual(['\u2068Robin Vale\u2069 added you']);
+    expect(await listTexts(newMember, convoId)).toEqual(['\u200E\u2068Robin Vale\u2069 added you']);
   });
 
   it('is closed to a removed member', async () => {
@@ -84,8 +84,8 @@ describe('a group', () => {
   });
 
   it.each([
-    ['Pim\u202E', '\u2068Pim\u2069 joined with an invite link'],
-    ['حديقة', '\u2068حديقة\u2069 joined with an invite link'],
+    ['Pim\u202E', '\u200E\u2068Pim\u2069 joined with an invite link'],
+    ['حديقة', '\u200E\u2068حديقة\u2069 joined with an invite link'],
   ])('isolates the name %j in a notice', async (displayName, expectedText) => {
     const { owner, guest, convoId, path } = await createInvite({ displayName });
 
@@ -99,7 +99,10 @@ describe('a group', () => {
 
     const { body } = await owner.api.patch(`/groups/${convoId}`).send({ name: 'Hut\u2069\u202E' });
 
-    expect(body).toMatchObject({ name: 'Hut', preview: 'The group was renamed “\u2068Hut\u2069”' });
+    expect(body).toMatchObject({
+      name: 'Hut',
+      preview: 'The group was renamed “\u200E\u2068Hut\u2069”',
+    });
   });
 });
 

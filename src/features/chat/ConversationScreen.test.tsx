@@ -18,7 +18,7 @@ jest.mock('expo-router', () => ({ useIsFocused: () => true, useNavigation: jest.
 // The real list renders rows only once the device has measured them.
 jest.mock('@legendapp/list/react-native', () => ({
   LegendList: ({ data, renderItem }) =>
-    require('react').Children.toArray(data.map((item, index) => renderItem({ item, index }))),
+    data.map((item) => require('react').cloneElement(renderItem({ item }), { key: item.key })),
 }));
 
 async function renderChat({ message = buildMessage(1), conversation } = {}) {

@@ -5,5 +5,5 @@ import { InviteSheet } from '@/features/chat/invite/InviteSheet';
 
 export default function InviteRoute(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();
-  return <InviteSheet code={code} />;
+  return <InviteSheet key={code} code={code} />;
 }

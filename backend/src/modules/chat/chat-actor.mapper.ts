@@ -42,9 +42,9 @@ export function findChatActor(did: string, context: ChatContext): Actor | undefi
   return profile && mapChatActor(profile, context.moderation);
 }
 
-/** Keeps the direction of `text` from reordering the sentence around it. */
+/** Isolates `text` after a left-to-right mark, so that it cannot reorder the sentence around it. */
 export function isolateText(text: string): string {
-  return `\u2068${stripBidiControls(text)}\u2069`;
+  return `\u200E\u2068${stripBidiControls(text)}\u2069`;
 }
 
 /** Returns the name of `did` as the subject of a sentence. */

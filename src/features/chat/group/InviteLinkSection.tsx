@@ -22,7 +22,7 @@ function ShareLinkRows({ code }: { code: string }): ReactNode {
       <MenuRow
         icon="share-outline"
         label="Share link"
-        description={url}
+        description={url.replace('https://', '')}
         trailing={null}
         onPress={() => share.shareUrl(url).catch(showErrorToast)}
       />

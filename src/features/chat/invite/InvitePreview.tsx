@@ -9,6 +9,7 @@ import { Icon } from '@/components/Icon';
 import { InlineError } from '@/components/InlineError';
 import { Text } from '@/components/Text';
 import { formatQuantity } from '@/utils/formatCount';
+import { isolateName } from '@/utils/isolateName';
 
 import { useInviteAction } from './useInviteAction';
 import { closeAndOpenConversation } from '../chatRoutes';
@@ -38,7 +39,7 @@ export function InvitePreview({ invite }: { invite: ValidInvite }): ReactNode {
       <View className="items-center gap-1.5 pb-2">
         <Avatar uri={owner.avatarUrl} size={84} />
         <Text variant="caption" tone="muted" className="mt-1 text-center">
-          {`\u2068${owner.displayName}\u2069 ${state === 'member' ? 'runs' : 'invited you to'}`}
+          {isolateName(owner.displayName)} {state === 'member' ? 'runs' : 'invited you to'}
         </Text>
         <Text role="heading" variant="title" className="text-center">
           {name}

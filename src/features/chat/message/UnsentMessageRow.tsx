@@ -49,7 +49,7 @@ export function UnsentMessageRow({ message }: { message: UnsentMessage }): React
   const hasFailed = state === 'failed';
 
   return (
-    <View className="px-3 pt-1">
+    <View className="px-3 pt-2.5">
       <View className="flex-row items-end justify-end gap-1.5">
         {!hasFailed && (
           <Text

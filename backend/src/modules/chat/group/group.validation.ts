@@ -1,22 +1,14 @@
-import { chat } from '@bsky/sdk/lexicons';
 import { z } from 'zod';
 
 import { didSchema } from '../../../shared/common.validation.js';
+import { buildLimitedTextSchema } from '../../../shared/limited-text.js';
 import { actorSchema } from '../../actor/actor.validation.js';
 import { conversationParamsSchema } from '../chat.validation.js';
 
-function isWithinNameLimit(name: string): boolean {
-  return chat.bsky.group.createGroup.$input.schema.matches({ name, members: [] });
-}
+const MAX_NAME_GRAPHEMES = 50;
 
 export const groupNameSchema = z
-  .object({
-    name: z
-      .string()
-      .trim()
-      .min(1)
-      .refine(isWithinNameLimit, 'Expected at most 50 graphemes and 500 bytes'),
-  })
+  .object({ name: buildLimitedTextSchema(MAX_NAME_GRAPHEMES).min(1) })
   .meta({ id: 'GroupName' });
 
 export const newMembersSchema = z
