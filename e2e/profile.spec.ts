@@ -52,7 +52,7 @@ test('a swipe changes the tab and leaves the pinned tabs in place', async ({ pag
   await page.mouse.move(60, 500, { steps: 6 });
   await page.mouse.up();
 
-  await expect(page.getByText('No replies yet')).toBeInViewport();
+  await expect(page.getByText('No replies to show')).toBeInViewport();
   await expect.poll(async () => (await repliesTab.boundingBox()).y).toBeCloseTo(pinnedTop, 0);
 });
 

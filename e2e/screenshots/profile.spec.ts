@@ -73,7 +73,7 @@ test('profile, without content', async ({ page }) => {
 
   await page.unrouteAll();
   await page.reload();
-  await expect(page.getByText('No posts yet')).toBeVisible();
+  await expect(page.getByText('No posts to show')).toBeVisible();
   await captureScreen(page, 'profile-empty');
 });
 

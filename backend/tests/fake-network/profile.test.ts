@@ -50,6 +50,17 @@ it.each([{ type: 'disconnect' }, { type: 'garbage' }])(
   },
 );
 
+it('ends the Replies tab after 500 posts without a reply', async () => {
+  const record = { text: 'Not a reply', createdAt: new Date().toISOString() };
+  const write = { did: target.did, collection: 'app.bsky.feed.post', record };
+  await Promise.all(Array.from({ length: 600 }, () => fakeNetwork.seedTarget.putRecord(write)));
+
+  const { body } = await user.api.get(`/profiles/${target.did}/feeds/replies`);
+
+  expect(body).toEqual({ items: [] });
+  expect(fakeNetwork.faults.countRequests('app.bsky.feed.getAuthorFeed', user.did)).toBe(5);
+});
+
 it('reports a rate-limited follow', async () => {
   addFault('com.atproto.repo.createRecord', { type: 'rateLimit' });
 

@@ -21,13 +21,13 @@ export function BlockedProfile({ profile }: { profile: Profile }): ReactNode {
           <EmptyState
             icon="lock-closed-outline"
             title="This account has blocked you"
-            message="You can't see its posts, follow it or message it."
+            message="You can't see their posts, follow them or send them messages."
           />
         ) : (
           <EmptyState
             icon="ban-outline"
             title="You have blocked this account"
-            message="You don't see each other's posts, and it can't reply to you or message you."
+            message="You don't see each other's posts, and they can't reply to you or message you."
             action={{ label: 'Unblock', onPress: () => void unblockActor(scope, profile) }}
           />
         )}

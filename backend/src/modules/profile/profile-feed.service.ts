@@ -79,9 +79,11 @@ export async function readProfileFeedPage(
   // A PDS serves its records to anyone, so it does not apply blocks.
   if (tab === 'likes' && isBlocked(await fetchProfileView(account, did))) return { items: [] };
 
-  return readNonEmptyPage(cursor, (pageCursor) =>
+  const page = await readNonEmptyPage(cursor, (pageCursor) =>
     tab === 'likes'
       ? readLikesPage(account, did, pageCursor)
       : readAuthorPage(account, did, tab, pageCursor),
   ).catch(throwActorError);
+  // With a cursor, the app would scan the whole history of an account that never replies.
+  return page.items.length > 0 ? page : { items: [] };
 }

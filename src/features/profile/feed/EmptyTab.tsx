@@ -23,7 +23,7 @@ export function EmptyTab({ did, tab }: { did: string; tab: ProfileTab }): ReactN
   return (
     <EmptyState
       icon={icon}
-      title={`No ${tab} yet`}
+      title={`No ${tab} to show`}
       message={`${isOwn ? 'Your' : "This account's"} ${subject} will appear here.`}
       action={isOwn && tab === 'posts' ? WRITE_ACTION : undefined}
     />

@@ -96,8 +96,6 @@ export function ProfileFeed({ profile, onRefresh }: ProfileFeedProps): ReactNode
             }
             skeleton={tab === 'media' ? <MediaGridSkeleton /> : <PostListSkeleton />}
             emptyState={<EmptyTab did={profile.did} tab={tab} />}
-            // The header can be taller than the screen, so the list also scrolls while it loads.
-            scrollEnabled
             {...header.listProps}
             {...refreshProps}
           />
