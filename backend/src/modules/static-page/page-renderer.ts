@@ -7,12 +7,12 @@ import { Eta } from 'eta';
 /** Outside `src/`, so that the same relative path holds from `dist/`. */
 const TEMPLATE_DIRECTORY = path.join(import.meta.dirname, '../../../templates');
 
-const { resolve: resolvePackageFile } = createRequire(import.meta.url);
+const require = createRequire(import.meta.url);
 
 export const MARK_FILE = path.join(TEMPLATE_DIRECTORY, 'mark.svg');
 export const FONT_FILES = {
-  medium: resolvePackageFile('@expo-google-fonts/nunito/500Medium/Nunito_500Medium.ttf'),
-  extraBold: resolvePackageFile('@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf'),
+  medium: require.resolve('@expo-google-fonts/nunito/500Medium/Nunito_500Medium.ttf'),
+  extraBold: require.resolve('@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf'),
 };
 const ASSET_FILES = [
   path.join(TEMPLATE_DIRECTORY, 'page.css'),
