@@ -22,7 +22,7 @@ export async function callChat(user: TestUser, method: string, body?: object) {
   return response.json();
 }
 
-export function sendFromOtherApp(user: TestUser, convoId: string, text: string) {
+function sendFromOtherApp(user: TestUser, convoId: string, text: string) {
   return callChat(user, 'convo.sendMessage', { convoId, message: { text } });
 }
 

@@ -22,5 +22,4 @@ export const inviteSchema = z
   .union([validInviteSchema, z.object({ code: z.string(), state: z.literal('invalid') })])
   .meta({ id: 'Invite' });
 
-export type ValidInvite = z.infer<typeof validInviteSchema>;
 export type Invite = z.infer<typeof inviteSchema>;
