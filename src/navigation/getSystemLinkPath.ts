@@ -6,7 +6,6 @@ import { APP_PROTOCOL, parseLink } from './parseLink';
 const APP_URL_PREFIX_PATTERN = new RegExp(`^${APP_PROTOCOL}/+`);
 /** The first path segments of the screens that every tab has, except for those of chats. */
 const HOME_TAB_SEGMENTS = [
-  'catch-up',
   'connections',
   'feed',
   'feeds',
