@@ -15,7 +15,7 @@ import type { Editor } from '../editor/editorStore';
 import { analyzePost } from '../text/analyzePost';
 
 /** The part of the progress bar that uploads take. Writing the posts takes the rest. */
-const UPLOAD_SHARE = 0.9;
+const UPLOAD_FRACTION = 0.9;
 
 type PublishContext = Omit<UploadContext, 'signal' | 'onProgress'>;
 
@@ -30,7 +30,7 @@ function createProgressListener(
     if (controller.signal.aborted) return;
     fractions.set(attachment, attachmentFraction);
     const fractionSum = [...fractions.values()].reduce((sum, value) => sum + value);
-    const fraction = (UPLOAD_SHARE * fractionSum) / attachmentCount;
+    const fraction = (UPLOAD_FRACTION * fractionSum) / attachmentCount;
     editor.setState({ progress: { label, fraction, cancel: () => controller.abort() } });
   };
 }
@@ -67,7 +67,7 @@ export async function sendDraft(
   }
   if (signal.aborted) throw new Error('The user cancelled as the last upload ended');
 
-  editor.setState({ progress: { label: 'Posting…', fraction: UPLOAD_SHARE } });
+  editor.setState({ progress: { label: 'Posting…', fraction: UPLOAD_FRACTION } });
   await saveChanges(editor, { firstAttempt });
   const { replyToUri, langs, interactionSettings } = draft;
   return publishPosts(context.api, { posts, replyToUri, langs, interactionSettings });

@@ -8,7 +8,7 @@ import type { DraftPost, MediaAttachment } from '@/storage/draftsSchema';
 import { MEDIA_KIND_NAMES } from '../media/mediaRules';
 
 /** The part of a video's progress that its transfer takes. Processing takes the rest. */
-const VIDEO_TRANSFER_SHARE = 0.7;
+const VIDEO_TRANSFER_FRACTION = 0.7;
 
 export interface CompletedUpload {
   type: 'image' | 'video';
@@ -34,20 +34,24 @@ async function uploadAttachment(
   if (!uri) throw new ApiError('MEDIA_UNREADABLE', `The draft file ${fileName} is missing`);
 
   const name = kind === 'image' ? 'images' : MEDIA_KIND_NAMES[kind];
-  const transferShare = kind === 'image' ? 1 : VIDEO_TRANSFER_SHARE;
+  const transferFraction = kind === 'image' ? 1 : VIDEO_TRANSFER_FRACTION;
   const upload = await uploadMedia(api, services.uploader, {
     file: { uri, mime },
     purpose: 'post',
     signal,
     onProgress: (fraction) =>
-      onProgress(attachment, `Uploading ${name}…`, fraction * transferShare),
+      onProgress(attachment, `Uploading ${name}…`, fraction * transferFraction),
   });
   if (upload.type === 'image') return upload;
 
   const blob = await waitForVideoBlob(api, upload.jobId, {
     signal,
     onProgress: (fraction) =>
-      onProgress(attachment, `Processing ${name}…`, transferShare + fraction * (1 - transferShare)),
+      onProgress(
+        attachment,
+        `Processing ${name}…`,
+        transferFraction + fraction * (1 - transferFraction),
+      ),
   });
   return { type: 'video', blob, aspectRatio: upload.aspectRatio ?? { width, height } };
 }

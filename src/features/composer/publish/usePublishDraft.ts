@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import type { PublishResult } from '@/api/generated/types.gen';
+import { getServerTime } from '@/api/serverClock';
 import { useAccountScope } from '@/auth/AccountScope';
 import { showToast } from '@/components/toast';
+import { recordReplyCountChange } from '@/features/posts/state/replyCounts';
 import { useServices } from '@/services/DeviceServices';
 import { deleteDraft } from '@/storage/drafts';
 import type { Draft } from '@/storage/draftsSchema';
@@ -19,7 +21,7 @@ import { showRefusalToast } from '../showRefusalToast';
 import { analyzePost } from '../text/analyzePost';
 
 /** Following is absent on purpose: only the user moves it. */
-const OUTDATED_RESOURCES = ['thread', 'profileFeed', 'profile'];
+const INVALIDATED_RESOURCES = ['thread', 'profileFeed', 'profile', 'postActivity'];
 
 function listHashtags(draft: Draft): string[] {
   return draft.posts
@@ -37,10 +39,16 @@ export function usePublishDraft(): () => Promise<void> {
   const openThread = useOpenThread();
   const [uploadsByFileName] = useState(() => new Map<string, CompletedUpload>());
 
-  async function handleSuccess({ uri, isDuplicate }: PublishResult): Promise<void> {
+  async function handleSuccess(
+    { uri, isDuplicate }: PublishResult,
+    requestedAtMs: number,
+  ): Promise<void> {
     const { draft } = editor.getState();
     const action = { label: 'View', onPress: () => openThread(uri) };
-    OUTDATED_RESOURCES.forEach(
+    if (draft.replyToUri) {
+      recordReplyCountChange(did, { parentUri: draft.replyToUri, delta: 1, requestedAtMs });
+    }
+    INVALIDATED_RESOURCES.forEach(
       (resource) => void queryClient.invalidateQueries({ queryKey: [resource] }),
     );
 
@@ -78,8 +86,9 @@ export function usePublishDraft(): () => Promise<void> {
   return async () => {
     if (selectIsBusy(editor.getState())) return;
     const controller = new AbortController();
+    const requestedAtMs = getServerTime();
     await sendDraft(editor, { api, services, uploadsByFileName }, controller).then(
-      handleSuccess,
+      (result) => handleSuccess(result, requestedAtMs),
       (error: unknown) => (controller.signal.aborted ? undefined : handleFailure(error)),
     );
     // Stops the uploads that ran beside a failed one.
