@@ -29,6 +29,9 @@ function removeMatches(store: DraftStore, isMatch: (draft: Draft) => boolean): v
 /** The unsaved edits of open Composers. They have a key of their own, so a keystroke writes little. */
 const getWorkingCopyStore = memoizeByAccount((did) => createDraftStore(did, 'draftWorkingCopies'));
 
+/** The working copies that a killed app left behind, newest first. Read before any new edit. */
+const getOrphanedCopies = memoizeByAccount((did) => [...listWorkingCopies(did)]);
+
 async function commitDraft(store: DraftStore, draft: Draft): Promise<boolean> {
   const workingCopyStore = getWorkingCopyStore(draft.accountDid);
   const supersededCopy = workingCopyStore.getState().drafts.find(({ id }) => id === draft.id);
@@ -38,14 +41,22 @@ async function commitDraft(store: DraftStore, draft: Draft): Promise<boolean> {
   return isSaved;
 }
 
-/** The saved drafts, newest first. Working copies that a killed app left behind join them. */
+/** The saved drafts, newest first. Orphaned working copies join them. */
 export const getDraftsStore = memoizeByAccount((did) => {
   const store = createDraftStore(did, 'drafts');
-  for (const workingCopy of [...getWorkingCopyStore(did).getState().drafts].reverse()) {
+  for (const workingCopy of [...getOrphanedCopies(did)].reverse()) {
     void commitDraft(store, workingCopy);
   }
   return store;
 });
+
+/** Returns the drafts recovered from orphaned working copies. A second call returns none. */
+export function takeRecoveredDrafts(did: string): Draft[] {
+  const orphanedCopies = getOrphanedCopies(did);
+  // A launch with nothing to recover does not read the saved drafts.
+  if (orphanedCopies.length > 0) getDraftsStore(did);
+  return orphanedCopies.splice(0);
+}
 
 export function listDrafts(did: string): Draft[] {
   return getDraftsStore(did).getState().drafts;
@@ -82,7 +93,7 @@ export function deleteDraft(draft: Draft): void {
 }
 
 export function saveWorkingCopy(draft: Draft): void {
-  // Recovery runs when this store is created, and must not mistake `draft` for a leftover.
+  // Recovery runs when this store is created, and must not mistake `draft` for an orphaned copy.
   getDraftsStore(draft.accountDid);
   putFirst(getWorkingCopyStore(draft.accountDid), draft);
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,6 +13,7 @@ import type { Draft } from '@/storage/draftsSchema';
 
 import { deleteDraftWithUndo } from './deleteDraftWithUndo';
 import { getDraftTitle, listDraftDetails } from './describeDraft';
+import { openDraft } from './openDraft';
 import { AttachmentPreview } from '../media/AttachmentPreview';
 
 const FAILURE_LABEL = 'Not posted';
@@ -50,7 +50,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
   }
 
   function handlePress(): void {
-    if (!isSwiped) router.navigate({ pathname: '/compose', params: { draftId: draft.id } });
+    if (!isSwiped) openDraft(draft.id);
   }
 
   function showOptions(): void {

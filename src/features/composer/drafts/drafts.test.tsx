@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { listDrafts, saveDraft } from '@/storage/drafts';
+import { listDrafts, saveDraft, saveWorkingCopy, takeRecoveredDrafts } from '@/storage/drafts';
 import {
   enterText,
   getButton,
@@ -72,6 +72,20 @@ it('recovers the text when the app is killed while typing', async () => {
   await restartApp();
 
   expect(listDraftTexts()).toEqual(['Half a thou']);
+});
+
+it('reports a recovered draft only once', async () => {
+  const draft = createDraft(did, { text: 'Half a thou' });
+  saveWorkingCopy(draft);
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(`${did}/draftWorkingCopies`)).not.toBeNull(),
+  );
+
+  await restartApp();
+
+  expect(takeRecoveredDrafts(did)).toEqual([draft]);
+  expect(takeRecoveredDrafts(did)).toEqual([]);
+  expect(listDrafts(did)).toEqual([draft]);
 });
 
 it('saves the text when the screen is removed without a question', async () => {
