@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import type { ZodType } from 'zod';
 
 import { ApiError } from './ApiError';
@@ -35,6 +36,12 @@ function buildUrl(baseUrl: string, { path, query = {} }: ApiRequest<unknown>): s
   return entries.length > 0 ? `${baseUrl}${path}?${search.toString()}` : `${baseUrl}${path}`;
 }
 
+/** Feed generators choose posts by this header, and expect language codes without a region. */
+function buildAcceptLanguage(): string {
+  const languageCodes = getLocales().flatMap(({ languageCode }) => languageCode ?? []);
+  return [...new Set(languageCodes)].join(',');
+}
+
 function parseBody<Result>({ status, body }: RawResponse, schema: ZodType<Result>): Result {
   try {
     return schema.parse(body === '' ? undefined : JSON.parse(body));
@@ -70,6 +77,7 @@ async function fetchResponse(
     const response = await fetch(buildUrl(baseUrl, request), {
       method,
       headers: {
+        'Accept-Language': buildAcceptLanguage(),
         ...(body !== undefined && { 'Content-Type': 'application/json' }),
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
       },
