@@ -58,6 +58,10 @@ export async function changeRelationship(
       mutationFn: () => sendRelationshipChange(api, change),
     }).mutate();
     updateLocal({ confirmed: { relationship, receivedAtMs: Date.now() } });
+    // A refetch now would remove the row from a list of followed accounts that is being edited.
+    for (const queryKey of [['profile', did], ['profileConnections']]) {
+      void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    }
     return relationship;
   } catch (error) {
     showErrorToast(error);
