@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
@@ -16,7 +16,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackHeader } from '@/components/StackHeader';
 import { SwitchRow } from '@/components/SwitchRow';
-import { navigateBack } from '@/navigation/navigateBack';
+import { useFormExit } from '@/hooks/useFormExit';
 import { buildLimitedTextSchema } from '@/utils/limitedText';
 
 import { useMutedWordMutation } from './useMutedWordMutation';
@@ -48,7 +48,7 @@ function buildMutedWord({ dayCount, ...word }: z.infer<typeof formSchema>): Mute
 }
 
 export function MuteWordScreen(): ReactNode {
-  const { mutate, isPending } = useMutedWordMutation(addMutedWord);
+  const { mutate, isPending, isSuccess } = useMutedWordMutation(addMutedWord);
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { value: '', dayCount: FOREVER, isTagOnly: false, excludesFollowing: false },
@@ -56,10 +56,11 @@ export function MuteWordScreen(): ReactNode {
   const dayCount = useController({ control, name: 'dayCount' }).field;
   const isTagOnly = useController({ control, name: 'isTagOnly' }).field;
   const excludesFollowing = useController({ control, name: 'excludesFollowing' }).field;
+  const value = useWatch({ control, name: 'value' });
+  useFormExit({ hasChanges: value.trim() !== '', isSubmitted: isSuccess });
 
   const submitForm = handleSubmit((values) =>
     mutate(buildMutedWord(values), {
-      onSuccess: navigateBack,
       onError: (error) => setError('value', { message: getErrorMessage(error) }),
     }),
   );
