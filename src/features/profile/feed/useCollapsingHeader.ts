@@ -54,7 +54,8 @@ export function useCollapsingHeader(listRef: RefObject<LegendListRef | null>): C
     listProps: {
       onLayout: (event) => setListSize(event.nativeEvent.layout),
       onScroll: handleScroll,
-      contentContainerStyle: { minHeight: listSize.height + minScrollRange },
+      // `touchAction` leaves horizontal touches to the tab swipe, which a browser would cancel.
+      contentContainerStyle: { minHeight: listSize.height + minScrollRange, touchAction: 'pan-y' },
       progressViewOffset: statusBarOverlap,
     },
     prepareTabChange,
