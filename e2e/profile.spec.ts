@@ -19,7 +19,7 @@ test('following an account adds the user to its followers', async ({ page }) => 
   await expect(page.getByRole('button', { name: user.handle })).toBeVisible();
 });
 
-test("a block hides the account's posts until it is lifted", async ({ page }) => {
+test("a block hides the account's posts until it is removed", async ({ page }) => {
   const [user, target] = await Promise.all([createUser(), createUser('Ash')]);
   await createPost(target, 'A post');
   await signIn(page, user);

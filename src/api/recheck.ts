@@ -5,9 +5,10 @@ import { zRecheckResult } from './generated/zod.gen';
 /** The backend's limit for one request. */
 export const MAX_RECHECK_ITEM_COUNT = 400;
 
-/** Has items of Following moderated again. The result omits those that must no longer show. */
+/** Has items of a feed moderated again. The result omits those that must no longer show. */
 export async function recheckItems(
   api: ApiClient,
+  feedKey: string,
   items: FeedItem[],
   signal: AbortSignal,
 ): Promise<RecheckedItem[]> {
@@ -18,6 +19,6 @@ export async function recheckItems(
       parentUri: parentPost?.uri,
     })),
   };
-  const path = '/feeds/following/recheck';
+  const path = `/feeds/${encodeURIComponent(feedKey)}/recheck`;
   return (await api.request({ method: 'POST', path, body, schema: zRecheckResult, signal })).items;
 }

@@ -28,6 +28,6 @@ export function getRestrictedActorsQueryOptions(
   type: RestrictionType,
 ): PagedQueryOptions<ActorPage> {
   const request = { path: `/relationships/${type}`, schema: zActorPage };
-  // A row stays after its restriction is lifted, so that it can be restored, until the next visit.
+  // A row stays after its restriction is removed, so that it can be restored, until the next visit.
   return { ...buildPagedQueryOptions(api, ['restrictedActors', type], request), gcTime: 0 };
 }

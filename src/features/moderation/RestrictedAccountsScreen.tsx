@@ -22,8 +22,8 @@ interface RestrictionButtonProps {
 function RestrictionButton({ actor, type }: RestrictionButtonProps): ReactNode {
   const scope = useAccountScope();
   const isActive = useRelationship(actor)[RELATIONSHIP_FIELDS[type]];
-  const { applyLabel, liftLabel } = RESTRICTION_TEXTS[type];
-  const label = isActive ? liftLabel : applyLabel;
+  const { applyLabel, removeLabel } = RESTRICTION_TEXTS[type];
+  const label = isActive ? removeLabel : applyLabel;
 
   return (
     <Button

@@ -5,7 +5,7 @@ interface RestrictionText {
   icon: IconName;
   title: string;
   applyLabel: string;
-  liftLabel: string;
+  removeLabel: string;
   empty: { title: string; message: string };
 }
 
@@ -14,7 +14,7 @@ export const RESTRICTION_TEXTS: Record<RestrictionType, RestrictionText> = {
     icon: 'volume-mute-outline',
     title: 'Muted accounts',
     applyLabel: 'Mute',
-    liftLabel: 'Unmute',
+    removeLabel: 'Unmute',
     empty: {
       title: 'No muted accounts',
       message: "Mute someone from their profile to stop seeing their posts. They aren't told.",
@@ -24,7 +24,7 @@ export const RESTRICTION_TEXTS: Record<RestrictionType, RestrictionText> = {
     icon: 'repeat',
     title: 'Repost-muted accounts',
     applyLabel: 'Mute',
-    liftLabel: 'Unmute',
+    removeLabel: 'Unmute',
     empty: {
       title: 'No muted reposts',
       message: 'Choose "Mute reposts" on a profile to see only that person\'s own posts.',
@@ -34,7 +34,7 @@ export const RESTRICTION_TEXTS: Record<RestrictionType, RestrictionText> = {
     icon: 'ban-outline',
     title: 'Blocked accounts',
     applyLabel: 'Block',
-    liftLabel: 'Unblock',
+    removeLabel: 'Unblock',
     empty: {
       title: 'No blocked accounts',
       message: "Block someone from their profile, and you won't see or hear from each other.",

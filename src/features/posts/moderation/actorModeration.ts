@@ -6,10 +6,10 @@ import { showToast } from '@/components/toast';
 import { refreshModeratedContent } from './refreshModeratedContent';
 import { changeRelationship, RELATIONSHIP_FIELDS } from '../people/relationships';
 
-const TOAST_PREFIXES: Record<RestrictionType, { applied: string; lifted: string }> = {
-  mute: { applied: 'Muted', lifted: 'Unmuted' },
-  'repost-mute': { applied: 'Muted reposts from', lifted: 'Unmuted reposts from' },
-  block: { applied: 'Blocked', lifted: 'Unblocked' },
+const TOAST_PREFIXES: Record<RestrictionType, { applied: string; removed: string }> = {
+  mute: { applied: 'Muted', removed: 'Unmuted' },
+  'repost-mute': { applied: 'Muted reposts from', removed: 'Unmuted reposts from' },
+  block: { applied: 'Blocked', removed: 'Unblocked' },
 };
 
 interface Restriction {
@@ -43,13 +43,13 @@ async function applyRestriction(
   }
 
   refreshModeratedContent(scope);
-  const { applied, lifted } = TOAST_PREFIXES[type];
+  const { applied, removed } = TOAST_PREFIXES[type];
   const undoAction = {
     label: 'Undo',
     onPress: () => void applyRestriction(scope, actor, { type, isActive: false }),
   };
   showToast({
-    message: `${isActive ? applied : lifted} @${actor.handle}`,
+    message: `${isActive ? applied : removed} @${actor.handle}`,
     action: isActive ? undoAction : undefined,
   });
 }

@@ -1,13 +1,14 @@
 import { shallow } from 'zustand/shallow';
 
 import { isTransientError } from '@/api/ApiError';
-import type { FeedItem, FeedPage, RecheckedItem } from '@/api/generated/types.gen';
+import { FOLLOWING_FEED_KEY } from '@/api/feedItems';
+import type { FeedItem, FeedPage } from '@/api/generated/types.gen';
 import { MAX_RECHECK_ITEM_COUNT, recheckItems } from '@/api/recheck';
 import type { AccountScope } from '@/auth/AccountScope';
 import { memoizeByAccount } from '@/storage/instanceCache';
 import { getPositionStore, getTimelineCacheStore } from '@/storage/timelineStorage';
 
-import { createOverride, getOverrideStore } from './itemOverrides';
+import { createOverrides, getOverrideStore } from './itemOverrides';
 import type { ItemOverrides } from './itemOverrides';
 import { selectBatch, sortByDistance } from './recheckBatch';
 
@@ -64,17 +65,13 @@ export function invalidateExpiredResults(did: string): void {
 }
 
 /** Also drops the overrides of items that are neither loaded nor cached any more. */
-function storeResults(did: string, batch: FeedItem[], results: RecheckedItem[]): void {
+function storeOverrides(did: string, newOverrides: ItemOverrides): void {
   const store = getOverrideStore(did);
-  const batchKeys = new Set(batch.map((item) => item.itemKey));
-  const resultsByKey = new Map(results.map((result) => [result.itemKey, result]));
-  const overrides: ItemOverrides = {};
+  const mergedOverrides = { ...store.getState().overrides, ...newOverrides };
 
-  for (const item of new Set(listWindows(did, getRecheckState(did).loadedPages).flat())) {
-    const override = batchKeys.has(item.itemKey)
-      ? createOverride(item, resultsByKey.get(item.itemKey))
-      : store.getState().overrides[item.itemKey];
-    if (override !== undefined) overrides[item.itemKey] = override;
+  const overrides: ItemOverrides = {};
+  for (const { itemKey } of listWindows(did, getRecheckState(did).loadedPages).flat()) {
+    if (mergedOverrides[itemKey] !== undefined) overrides[itemKey] = mergedOverrides[itemKey];
   }
   if (!shallow(overrides, store.getState().overrides)) store.setState({ overrides });
 }
@@ -86,10 +83,10 @@ async function recheckNextBatch({ did, api }: AccountScope, signal: AbortSignal)
   const batch = selectBatch(nearestItems, state.staleKeys, state.nextBatchSize);
   if (batch.length === 0) return;
 
-  const results = await recheckItems(api, batch, signal);
+  const results = await recheckItems(api, FOLLOWING_FEED_KEY, batch, signal);
   // A later change of the rules has made this result stale.
   if (signal.aborted) return;
-  storeResults(did, batch, results);
+  storeOverrides(did, createOverrides(batch, results));
   batch.forEach(({ itemKey }) => state.staleKeys.delete(itemKey));
   state.nextBatchSize = ROUTINE_BATCH_SIZE;
 }

@@ -45,15 +45,24 @@ function mergeItem(item: FeedItem, { post, repostedBy, parentPost }: RecheckedIt
 }
 
 /** Returns undefined if `result` leaves `item` as it is. A missing `result` hides the item. */
-export function createOverride(
-  item: FeedItem,
-  result: RecheckedItem | undefined,
-): ItemOverrides[string] {
+function createOverride(item: FeedItem, result: RecheckedItem | undefined): ItemOverrides[string] {
   if (!result) return null;
   return JSON.stringify(mergeItem(item, result)) === JSON.stringify(item) ? undefined : result;
 }
 
-function applyOverride(item: FeedItem, override: RecheckedItem | undefined): FeedItem {
+export function createOverrides(items: FeedItem[], results: RecheckedItem[]): ItemOverrides {
+  const resultsByKey = new Map(results.map((result) => [result.itemKey, result]));
+  return Object.fromEntries(
+    items.map((item) => [item.itemKey, createOverride(item, resultsByKey.get(item.itemKey))]),
+  );
+}
+
+/** Returns undefined if `override` hides the item. */
+export function applyOverride(
+  item: FeedItem,
+  override: ItemOverrides[string],
+): FeedItem | undefined {
+  if (override === null) return undefined;
   if (!override) return item;
 
   const previous = overriddenItems.get(item);
@@ -84,9 +93,8 @@ export function applyOverrides(pages: FeedPage[], overrides: ItemOverrides): Fee
     if (page.items.every(({ itemKey }) => overrides[itemKey] === undefined)) return page;
     const items: FeedItem[] = [];
     for (const loadedItem of page.items) {
-      const override = overrides[loadedItem.itemKey];
-      if (override === null) continue;
-      const item = applyOverride(loadedItem, override);
+      const item = applyOverride(loadedItem, overrides[loadedItem.itemKey]);
+      if (!item) continue;
       if (item.itemKey === loadedItem.itemKey) items.push(item);
       else originals.push(item);
     }
