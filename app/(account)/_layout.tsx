@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AccountGate } from '@/features/accounts/AccountGate';
 import { ChatSync } from '@/features/chat/ChatSync';
+import { useDraftRecovery } from '@/features/composer/drafts/useDraftRecovery';
 import { useAlertTaps } from '@/features/notifications/push/useAlertTaps';
 import { usePushRegistrationRefresh } from '@/features/notifications/push/usePushRegistrationRefresh';
 import { useLiveUnreadCount } from '@/features/notifications/useLiveUnreadCount';
@@ -18,6 +19,7 @@ function AlertListener(): null {
 
 /** What runs for the active account on every screen. */
 function AccountListeners(): null {
+  useDraftRecovery();
   useRealtimeConnection();
   useLiveUnreadCount();
   usePushRegistrationRefresh();

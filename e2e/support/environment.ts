@@ -20,7 +20,7 @@ export const PHONE = { viewport: PHONE_SIZE, screen: PHONE_SIZE };
 export const TABLET = { viewport: TABLET_SIZE, screen: TABLET_SIZE };
 
 export const previewServer = {
-  command: `sirv dev/dist --single --quiet --maxage 3600 --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+  command: `sirv dev/dist --single --no-ignores --quiet --maxage 3600 --host 127.0.0.1 --port ${PREVIEW_PORT}`,
   cwd: ROOT_DIRECTORY,
   url: PREVIEW_URL,
 };
