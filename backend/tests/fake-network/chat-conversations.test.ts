@@ -159,3 +159,30 @@ describe('the history', () => {
     expect(await listTexts(recipient, convoId)).toEqual(['Message 0', 'Message 2']);
   });
 });
+
+describe('a reply from another app', () => {
+  async function createReply() {
+    const { sender, recipient, convoId } = await createDirectChat();
+    const { id: messageId } = await sendFromOtherApp(recipient, convoId, 'Which\nhut?');
+    await sendFromOtherApp(sender, convoId, 'The upper one', { replyTo: { messageId } });
+    return { recipient, convoId, messageId };
+  }
+
+  it('summarizes the message that it answers', async () => {
+    const { recipient, convoId } = await createReply();
+
+    const { body } = await recipient.api.get(`/conversations/${convoId}/messages`);
+
+    expect(body.items[0]).toMatchObject({ text: 'The upper one', replyToText: 'Which hut?' });
+  });
+
+  it('does not reveal a message that the reader has deleted', async () => {
+    const { recipient, convoId, messageId } = await createReply();
+    const socket = await connectChat(recipient);
+    await socket.emitWithAck('message.delete', { convoId, messageId });
+
+    const { body } = await recipient.api.get(`/conversations/${convoId}/messages`);
+
+    expect(body.items.map(({ replyToText }) => replyToText)).toEqual([undefined]);
+  });
+});

@@ -169,7 +169,7 @@ describe('an invite', () => {
     const { owner, guest, convoId, path } = await createInvite({ requireApproval: true });
     const { body: pendingInvite } = await guest.api.put(`${path}/join-request`);
 
-    await callChat(owner, chat.bsky.group.approveJoinRequest, { convoId, member: guest.did });
+    await owner.api.post(`/groups/${convoId}/join-requests/${guest.did}/approve`).expect(200);
 
     expect(pendingInvite.state).toBe('pending');
     expect((await guest.api.get(path)).body.state).toBe('member');
@@ -182,5 +182,35 @@ describe('an invite', () => {
     const { body } = await guest.api.delete(`${path}/join-request`);
 
     expect(body.state).toBe('approvalRequired');
+  });
+});
+
+describe('a join request', () => {
+  async function createJoinRequest() {
+    const { owner, guest, convoId, path } = await createInvite({ requireApproval: true });
+    await guest.api.put(`${path}/join-request`).expect(200);
+    return { owner, guest, listPath: `/groups/${convoId}/join-requests` };
+  }
+
+  it('is listed for the owner', async () => {
+    const { owner, guest, listPath } = await createJoinRequest();
+
+    expect((await owner.api.get(listPath)).body.items).toMatchObject([{ did: guest.did }]);
+  });
+
+  it('adds no member when rejected', async () => {
+    const { owner, guest, listPath } = await createJoinRequest();
+
+    const { body } = await owner.api.post(`${listPath}/${guest.did}/reject`);
+
+    expect(body.group).toMatchObject({ memberCount: 2, joinRequestCount: 0 });
+  });
+
+  it('cannot be approved by the person who made it', async () => {
+    const { guest, listPath } = await createJoinRequest();
+
+    const response = await guest.api.post(`${listPath}/${guest.did}/approve`);
+
+    expectError(response, 404, 'CONVERSATION_NOT_FOUND');
   });
 });

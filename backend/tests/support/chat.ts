@@ -12,8 +12,8 @@ export function callChat(user, method, input) {
   return user.client.call(method, input, { service: `${network.settings.chatDid}#bsky_chat` });
 }
 
-export function sendFromOtherApp(user, convoId, text) {
-  return callChat(user, chat.bsky.convo.sendMessage, { convoId, message: { text } });
+export function sendFromOtherApp(user, convoId, text, fields) {
+  return callChat(user, chat.bsky.convo.sendMessage, { convoId, message: { text, ...fields } });
 }
 
 /** Creates a user who follows `subject`, and therefore accepts chats from them. */

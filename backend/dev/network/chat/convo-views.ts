@@ -26,7 +26,8 @@ function countUnreadMessages({ convo, membership }: ConvoContext): number {
 function buildKind({ convo, viewer }: ConvoContext): ConvoView['kind'] {
   if (!convo.group) return defs.directConvo.build({});
   const { name, createdAt, memberLimit, isLocked, joinLink, ownerDid } = convo.group;
-  const isLinkVisible = viewer.did === ownerDid || joinLink?.enabledStatus === 'enabled';
+  const isOwner = viewer.did === ownerDid;
+  const isLinkVisible = isOwner || joinLink?.enabledStatus === 'enabled';
   return defs.groupConvo.build({
     name,
     createdAt,
@@ -35,6 +36,7 @@ function buildKind({ convo, viewer }: ConvoContext): ConvoView['kind'] {
     lockStatus: isLocked ? 'locked' : 'unlocked',
     lockStatusModerationOverride: false,
     joinLink: isLinkVisible ? joinLink : undefined,
+    joinRequestCount: isOwner ? convo.group.joinRequestTimesByDid.size : undefined,
   });
 }
 

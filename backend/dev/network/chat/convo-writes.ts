@@ -37,7 +37,7 @@ export function createDirectConvo(
 export function addMessage(
   store: ChatStore,
   convo: StoredConvo,
-  content: Pick<StoredMessage, 'senderDid' | 'input'>,
+  content: Pick<StoredMessage, 'senderDid' | 'input' | 'replyTarget'>,
 ): StoredMessage {
   const message: StoredMessage = {
     ...createHistoryFields(store),

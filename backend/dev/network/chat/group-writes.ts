@@ -4,7 +4,7 @@ import { chat } from '@bsky/sdk/lexicons';
 
 import type { ChatStore } from './chat-store.js';
 import { addNotice } from './convo-writes.js';
-import type { GroupConvo, StoredGroup } from './stored-convo.js';
+import type { GroupConvo, JoinRequestLogType, StoredGroup } from './stored-convo.js';
 
 const { defs } = chat.bsky.convo;
 
@@ -41,6 +41,20 @@ export function addMember(store: ChatStore, convo: GroupConvo, did: DidString): 
     addedBy: { did: convo.group.ownerDid },
   });
   addNotice(store, convo, 'logAddMember', data);
+}
+
+export function logJoinRequest(
+  store: ChatStore,
+  convo: GroupConvo,
+  type: JoinRequestLogType,
+  memberDid: DidString,
+): void {
+  store.addLog(convo, { type, memberDid }, [convo.group.ownerDid]);
+}
+
+export function addJoinRequest(store: ChatStore, convo: GroupConvo, did: DidString): void {
+  convo.group.joinRequestTimesByDid.set(did, store.getTime());
+  logJoinRequest(store, convo, 'logIncomingJoinRequest', did);
 }
 
 export function joinGroup(store: ChatStore, convo: GroupConvo, did: DidString): void {

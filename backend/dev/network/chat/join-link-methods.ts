@@ -10,8 +10,9 @@ import { toJsonOutput } from '../xrpc.js';
 import { assertCapacity, assertUnlocked, getConvoContext, requireOwner } from './chat-access.js';
 import { buildConvoView } from './convo-views.js';
 import { addNotice } from './convo-writes.js';
-import { createJoinLink, joinGroup } from './group-writes.js';
+import { addJoinRequest, createJoinLink, joinGroup } from './group-writes.js';
 import { buildJoinLinkPreview } from './join-link-views.js';
+import { registerJoinRequestMethods } from './join-request-methods.js';
 import type { GroupConvo } from './stored-convo.js';
 
 const { defs } = chat.bsky.convo;
@@ -32,7 +33,7 @@ function findConvoView(
 }
 
 function requestJoin({ state, viewer: { did } }: Required<ViewContext>, convo: GroupConvo): void {
-  const { ownerDid, removedDids, joinRequestTimesByDid } = convo.group;
+  const { ownerDid, removedDids } = convo.group;
   const { enabledStatus, joinRule, requireApproval } = getJoinLink(convo);
   if (enabledStatus === 'disabled') {
     throw new InvalidRequestError('The join link is disabled', 'LinkDisabled');
@@ -44,7 +45,7 @@ function requestJoin({ state, viewer: { did } }: Required<ViewContext>, convo: G
     throw new InvalidRequestError(`The owner does not follow ${did}`, 'FollowRequired');
   }
 
-  if (requireApproval) joinRequestTimesByDid.set(did, state.chat.getTime());
+  if (requireApproval) addJoinRequest(state.chat, convo, did);
   else joinGroup(state.chat, convo, did);
 }
 
@@ -68,21 +69,11 @@ function registerOwnerMethods(server: Server, state: NetworkState): void {
     addNotice(state.chat, convo, 'logDisableJoinLink', data);
     return toJsonOutput({ joinLink });
   });
-
-  server.add(chat.bsky.group.approveJoinRequest, ({ req, input }) => {
-    const context = requireOwner(state, req, input.body);
-    const { member } = input.body;
-    if (!context.convo.group.joinRequestTimesByDid.has(member)) {
-      throw new InvalidRequestError(`${member} has no join request`);
-    }
-    assertCapacity(context.convo, 1);
-    joinGroup(state.chat, context.convo, member);
-    return toJsonOutput({ convo: buildConvoView(context) });
-  });
 }
 
 export function registerJoinLinkMethods(server: Server, state: NetworkState): void {
   registerOwnerMethods(server, state);
+  registerJoinRequestMethods(server, state);
 
   server.add(chat.bsky.group.getJoinLinkPreviews, ({ req, params }) => {
     const context = requireViewContext(state, req);
@@ -100,14 +91,5 @@ export function registerJoinLinkMethods(server: Server, state: NetworkState): vo
 
     const convoView = findConvoView(context, convo);
     return toJsonOutput({ status: convoView ? 'joined' : 'pending', convo: convoView });
-  });
-
-  server.add(chat.bsky.group.withdrawJoinRequest, ({ req, input }) => {
-    const { did } = requireViewContext(state, req).viewer;
-    const group = state.chat.findConvo(input.body.convoId)?.group;
-    if (!group?.joinRequestTimesByDid.delete(did)) {
-      throw new InvalidRequestError(`${did} has no join request`, 'InvalidJoinRequest');
-    }
-    return toJsonOutput({});
   });
 }

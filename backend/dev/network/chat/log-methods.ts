@@ -5,7 +5,7 @@ import type { NetworkState } from '../state/network-state.js';
 import { findLowerBound } from '../state/sorted-index.js';
 import { requireViewContext, type ViewContext } from '../views/view-context.js';
 import { toJsonOutput } from '../xrpc.js';
-import { buildRelatedProfiles } from './member-views.js';
+import { buildMemberView, buildRelatedProfiles } from './member-views.js';
 import { buildHistoryEntryView } from './message-views.js';
 import type { StoredLog } from './stored-convo.js';
 
@@ -23,6 +23,7 @@ function buildLogView(context: Required<ViewContext>, log: StoredLog): object {
       relatedProfiles: buildRelatedProfiles(context, log.convo, [log.entry]),
     }),
     ...('reaction' in log && { reaction: log.reaction }),
+    ...('memberDid' in log && { member: buildMemberView(context, log.convo, log.memberDid) }),
   };
 }
 

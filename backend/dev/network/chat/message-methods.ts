@@ -77,7 +77,10 @@ export function registerMessageMethods(server: Server, state: NetworkState): voi
   server.add(chat.bsky.convo.sendMessage, ({ req, input }) => {
     const context = requireMember(state, req, input.body);
     assertCanSend(context);
-    const content = { senderDid: context.viewer.did, input: input.body.message };
+    const { message } = input.body;
+    const replyTarget =
+      message.replyTo && getMessage(context, message.replyTo.messageId, 'ReplyTargetNotFound');
+    const content = { senderDid: context.viewer.did, input: message, replyTarget };
     return toJsonOutput(buildMessageView(context, addMessage(state.chat, context.convo, content)));
   });
 

@@ -30,6 +30,13 @@ export function buildDeletedMessageView(message: StoredMessage): DeletedMessageV
   return defs.deletedMessageView.build({ id, rev, sentAt, sender: { did: senderDid } });
 }
 
+/** Only one level of replies is embedded. */
+function buildReplyTargetView(context: ViewContext, target: StoredMessage): MessageView['replyTo'] {
+  return context.viewer && target.deletedByDids.has(context.viewer.did)
+    ? buildDeletedMessageView(target)
+    : buildMessageView(context, { ...target, replyTarget: undefined });
+}
+
 export function buildMessageView(context: ViewContext, message: StoredMessage): MessageView {
   const { sortKey: id, rev, sentAt, senderDid, input, reactions } = message;
   return defs.messageView.build({
@@ -40,6 +47,7 @@ export function buildMessageView(context: ViewContext, message: StoredMessage): 
     text: input.text,
     facets: input.facets,
     embed: buildEmbedView(context, message),
+    replyTo: message.replyTarget && buildReplyTargetView(context, message.replyTarget),
     reactions,
   });
 }

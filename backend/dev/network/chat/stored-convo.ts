@@ -14,6 +14,7 @@ export interface HistoryFields {
 export interface StoredMessage extends HistoryFields {
   senderDid: DidString;
   input: chat.bsky.convo.defs.MessageInput;
+  replyTarget?: StoredMessage;
   reactions: Reaction[];
   deletedByDids: Set<string>;
 }
@@ -41,7 +42,7 @@ export interface StoredGroup {
   memberLimit: number;
   isLocked: boolean;
   joinLink?: chat.bsky.group.defs.JoinLinkView;
-  joinRequestTimesByDid: Map<string, DatetimeString>;
+  joinRequestTimesByDid: Map<DidString, DatetimeString>;
   removedDids: Set<string>;
 }
 
@@ -67,7 +68,11 @@ export type NoticeLogType =
   | 'logCreateJoinLink'
   | 'logDisableJoinLink';
 
+export type JoinRequestLogType =
+  'logIncomingJoinRequest' | 'logRejectJoinRequest' | 'logWithdrawIncomingJoinRequest';
+
 export type LogEvent =
+  | { type: JoinRequestLogType; memberDid: DidString }
   | {
       type:
         'logBeginConvo' | 'logAcceptConvo' | 'logLeaveConvo' | 'logMuteConvo' | 'logUnmuteConvo';

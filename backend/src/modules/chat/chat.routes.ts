@@ -34,6 +34,9 @@ router.post('/groups/:convoId/members', groupController.addMembers);
 router.delete('/groups/:convoId/members/:did', groupController.removeMember);
 router.post('/groups/:convoId/invite-link', groupController.createInviteLink);
 router.delete('/groups/:convoId/invite-link', groupController.disableInviteLink);
+router.get('/groups/:convoId/join-requests', groupController.listJoinRequests);
+router.post('/groups/:convoId/join-requests/:did/approve', groupController.approveJoinRequest);
+router.post('/groups/:convoId/join-requests/:did/reject', groupController.rejectJoinRequest);
 
 router.get('/invites/:code', inviteController.getInvite);
 router.put('/invites/:code/join-request', inviteController.joinGroup);

@@ -15,7 +15,7 @@ import type { Conversation } from './conversation.validation.js';
 type KindFields = Pick<Conversation, 'name' | 'group' | 'restriction'>;
 
 function mapGroupFields(view: chat.bsky.convo.defs.GroupConvo, context: ChatContext): KindFields {
-  const { name, memberCount, memberLimit, lockStatus, joinLink } = view;
+  const { name, memberCount, memberLimit, lockStatus, joinLink, joinRequestCount } = view;
   const ownerDid = [...context.profilesByDid.values()].find(isGroupOwner)?.did;
   return {
     name: stripBidiControls(name),
@@ -26,6 +26,7 @@ function mapGroupFields(view: chat.bsky.convo.defs.GroupConvo, context: ChatCont
       ownerDid,
       isOwner: ownerDid === context.moderation.viewerDid,
       inviteCode: joinLink?.enabledStatus === 'enabled' ? joinLink.code : undefined,
+      joinRequestCount,
     },
   };
 }

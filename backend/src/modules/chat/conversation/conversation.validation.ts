@@ -13,6 +13,7 @@ const groupSchema = z
     ownerDid: z.string().optional().describe('Absent once the owner has left'),
     isOwner: z.boolean(),
     inviteCode: z.string().optional().describe('Set while the invite link is enabled'),
+    joinRequestCount: z.number().optional().describe('Set for the owner, and capped at 21'),
   })
   .meta({ id: 'ChatGroup' });
 

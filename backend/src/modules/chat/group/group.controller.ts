@@ -48,3 +48,19 @@ export async function disableInviteLink(request: Request, response: Response): P
   const { convoId } = conversationParamsSchema.parse(request.params);
   response.json(await groupService.disableInviteLink(getAccountContext(request), convoId));
 }
+
+export async function listJoinRequests(request: Request, response: Response): Promise<void> {
+  const { convoId } = conversationParamsSchema.parse(request.params);
+  const { cursor } = pageQuerySchema.parse(request.query);
+  response.json(await groupService.listJoinRequests(getAccountContext(request), convoId, cursor));
+}
+
+export async function approveJoinRequest(request: Request, response: Response): Promise<void> {
+  const { convoId, did } = memberParamsSchema.parse(request.params);
+  response.json(await groupService.approveJoinRequest(getAccountContext(request), convoId, did));
+}
+
+export async function rejectJoinRequest(request: Request, response: Response): Promise<void> {
+  const { convoId, did } = memberParamsSchema.parse(request.params);
+  response.json(await groupService.rejectJoinRequest(getAccountContext(request), convoId, did));
+}

@@ -7,11 +7,14 @@ import { conversationOperation } from '../conversation/conversation.openapi.js';
 import { conversationSchema } from '../conversation/conversation.validation.js';
 import {
   groupNameSchema,
+  joinRequestPageSchema,
   memberPageSchema,
   memberParamsSchema,
   newGroupSchema,
   newMembersSchema,
 } from './group.validation.js';
+
+const memberOperation = { params: memberParamsSchema, response: conversationSchema };
 
 export const groupPaths: ZodOpenApiPathsObject = {
   '/groups': {
@@ -47,10 +50,9 @@ export const groupPaths: ZodOpenApiPathsObject = {
   },
   '/groups/{convoId}/members/{did}': {
     delete: describeOperation({
+      ...memberOperation,
       operationId: 'removeGroupMember',
       summary: 'Remove a member from a group',
-      params: memberParamsSchema,
-      response: conversationSchema,
     }),
   },
   '/groups/{convoId}/invite-link': {
@@ -63,6 +65,29 @@ export const groupPaths: ZodOpenApiPathsObject = {
       ...conversationOperation,
       operationId: 'disableInviteLink',
       summary: 'Disable the invite link',
+    }),
+  },
+  '/groups/{convoId}/join-requests': {
+    get: describeOperation({
+      operationId: 'listJoinRequests',
+      summary: "List the people who await the owner's approval",
+      params: conversationParamsSchema,
+      query: pageQuerySchema,
+      response: joinRequestPageSchema,
+    }),
+  },
+  '/groups/{convoId}/join-requests/{did}/approve': {
+    post: describeOperation({
+      ...memberOperation,
+      operationId: 'approveJoinRequest',
+      summary: 'Approve a request to join a group',
+    }),
+  },
+  '/groups/{convoId}/join-requests/{did}/reject': {
+    post: describeOperation({
+      ...memberOperation,
+      operationId: 'rejectJoinRequest',
+      summary: 'Reject a request to join a group',
     }),
   },
 };

@@ -9,7 +9,7 @@ import { callChatService } from '../chat-client.js';
 import { getConversation, writeConversation } from '../conversation/conversation.service.js';
 import type { Conversation } from '../conversation/conversation.validation.js';
 import { requestChatPoll } from '../live/request-chat-poll.js';
-import type { MemberPage, NewGroup } from './group.validation.js';
+import type { JoinRequestPage, MemberPage, NewGroup } from './group.validation.js';
 
 const { group } = chat.bsky;
 
@@ -87,6 +87,42 @@ export async function disableInviteLink(
   convoId: string,
 ): Promise<Conversation> {
   await callChatService(account, group.disableJoinLink, { body: { convoId } });
+  requestChatPoll(account);
+  return getConversation(account, convoId);
+}
+
+export async function listJoinRequests(
+  account: AccountContext,
+  convoId: string,
+  cursor?: string,
+): Promise<JoinRequestPage> {
+  const moderation = await loadModerationContext(account);
+  const response = await callChatService(account, group.listJoinRequests, {
+    ...LENIENT_RESPONSE,
+    params: { convoId, cursor },
+  });
+  const items = selectValidItems(group.defs.joinRequestView, response.requests).map(
+    ({ requestedBy }) => mapChatActor(requestedBy, moderation),
+  );
+  return { items, cursor: response.cursor };
+}
+
+export function approveJoinRequest(
+  account: AccountContext,
+  convoId: string,
+  member: DidString,
+): Promise<Conversation> {
+  return writeConversation(account, () =>
+    callChatService(account, group.approveJoinRequest, { body: { convoId, member } }),
+  );
+}
+
+export async function rejectJoinRequest(
+  account: AccountContext,
+  convoId: string,
+  member: DidString,
+): Promise<Conversation> {
+  await callChatService(account, group.rejectJoinRequest, { body: { convoId, member } });
   requestChatPoll(account);
   return getConversation(account, convoId);
 }

@@ -29,5 +29,10 @@ export const memberPageSchema = z
   .object({ items: z.array(memberSchema), cursor: z.string().optional() })
   .meta({ id: 'GroupMemberPage' });
 
+export const joinRequestPageSchema = z
+  .object({ items: z.array(actorSchema), cursor: z.string().optional() })
+  .meta({ id: 'JoinRequestPage' });
+
 export type NewGroup = z.infer<typeof newGroupSchema>;
 export type MemberPage = z.infer<typeof memberPageSchema>;
+export type JoinRequestPage = z.infer<typeof joinRequestPageSchema>;
