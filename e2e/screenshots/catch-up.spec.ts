@@ -43,6 +43,6 @@ test('catch up, other states', async ({ page }) => {
 
   await disconnectBackend(page);
   await page.reload();
-  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No connection' }).last()).toBeVisible();
   await captureScreen(page, 'catch-up-offline');
 });

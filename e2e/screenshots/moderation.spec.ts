@@ -1,5 +1,6 @@
 import { captureScreen, failRequests, signInForCapture, stallRequests } from './capture';
-import { disconnectBackend, maya } from '../support/app';
+import { captureFallbacks } from './captureFallbacks';
+import { maya } from '../support/app';
 import { createUser } from '../support/network';
 import { expect, test } from '../support/test';
 
@@ -48,8 +49,5 @@ test('moderation, without content', async ({ page }) => {
   await expect(page.getByText('No muted words')).toBeVisible();
   await captureScreen(page, 'moderation-muted-words-empty');
 
-  await disconnectBackend(page);
-  await page.reload();
-  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
-  await captureScreen(page, 'moderation-muted-words-offline');
+  await captureFallbacks(page, 'moderation-muted-words', '/muted-words');
 });
