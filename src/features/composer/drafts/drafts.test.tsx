@@ -112,6 +112,18 @@ it('keeps the saved version, and no new file, when changes are discarded', async
   expect(await services.draftFiles.listFileNames()).toEqual([]);
 });
 
+it('offers to delete a saved draft that has been emptied', async () => {
+  const draft = createDraft(did, { text: 'Saved' });
+  await saveDraft(draft);
+  await openComposer(draft.id);
+  await enterText('');
+
+  await pressButton('Close');
+  await closeWith('Delete draft');
+
+  expect(listDraftTexts()).toEqual([]);
+});
+
 it('stays open when the device cannot store the draft', async () => {
   await openComposer();
   await enterText('Precious');

@@ -2,7 +2,7 @@ import { Keyboard } from 'react-native';
 
 import { confirmAction, showDialog } from '@/components/dialog';
 import { showToast } from '@/components/toast';
-import { listDrafts } from '@/storage/drafts';
+import { deleteDraft, listDrafts } from '@/storage/drafts';
 
 import { MAX_THREAD_POST_COUNT } from '../limits';
 import { showRefusalToast } from '../showRefusalToast';
@@ -10,6 +10,7 @@ import { createDraftPost, hasContent } from './draftModel';
 import {
   closeEditor,
   saveChanges,
+  selectHasContent,
   selectHasUnsavedChanges,
   selectPost,
   updateDraft,
@@ -69,16 +70,36 @@ export async function saveAndClose(editor: Editor): Promise<void> {
   showToast({ message: 'Draft saved' });
 }
 
+async function closeEmptiedDraft(editor: Editor): Promise<void> {
+  Keyboard.dismiss();
+  const choice = await showDialog({
+    title: 'Delete this draft?',
+    message: "You've removed everything from it.",
+    cancelLabel: 'Keep writing',
+    choices: [
+      { label: 'Delete draft', value: 'delete', variant: 'destructive' },
+      { label: 'Keep the saved version', value: 'keep', variant: 'secondary' },
+    ],
+  });
+  if (choice === 'delete') deleteDraft(editor.getState().draft);
+  if (choice) closeEditor(editor);
+}
+
 /** Asks what to do with unsaved changes. Does nothing while the draft is being published. */
 export async function requestClose(editor: Editor): Promise<void> {
   const state = editor.getState();
   if (state.progress) return;
+
+  const isSavedDraft = listDrafts(state.draft.accountDid).some(({ id }) => id === state.draft.id);
+  if (isSavedDraft && !selectHasContent(state)) {
+    await closeEmptiedDraft(editor);
+    return;
+  }
   if (!selectHasUnsavedChanges(state)) {
     closeEditor(editor);
     return;
   }
 
-  const isSavedDraft = listDrafts(state.draft.accountDid).some(({ id }) => id === state.draft.id);
   Keyboard.dismiss();
   const choice = await showDialog({
     title: isSavedDraft ? 'Save your changes?' : 'Save this as a draft?',
