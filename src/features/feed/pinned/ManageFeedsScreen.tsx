@@ -27,7 +27,7 @@ export function ManageFeedsScreen(): ReactNode {
           <Button
             icon="search"
             label="Find more feeds"
-            onPress={() => router.navigate('/explore')}
+            onPress={() => router.push('/suggested-feeds')}
             className="mx-4 my-8 self-center"
           />
         </ScrollView>
