@@ -10,12 +10,11 @@ import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { useServices } from '@/services/DeviceServices';
 
-interface AccountStatusProps {
-  account: Account;
-  unreadCount: number;
-}
+/** At 100% text size. On a narrower screen "Sign in again" goes below the name. */
+const MIN_INLINE_BADGE_WIDTH_PT = 350;
 
 function useUnreadCount({ did, isActive, isSessionRevoked }: Account): number {
   const { api, queryClient } = getAccountScope(useServices(), did);
@@ -25,18 +24,15 @@ function useUnreadCount({ did, isActive, isSessionRevoked }: Account): number {
   return enabled ? data : 0;
 }
 
-function describeAccount({ account, unreadCount }: AccountStatusProps): string {
+function describeAccount(account: Account, unreadCount: number): string {
   const name = `${account.displayName}, @${account.handle}`;
   if (account.isSessionRevoked) return `${name}, Sign in again`;
   return unreadCount > 0 ? `${name}, ${unreadCount} unread` : name;
 }
 
-function AccountStatus({ account, unreadCount }: AccountStatusProps): ReactNode {
-  if (account.isActive) return <Icon name="checkmark-circle" size={26} tone="accent" />;
-  if (!account.isSessionRevoked) return <CountBadge count={unreadCount} />;
-
+function RevokedBadge(): ReactNode {
   return (
-    <View className="min-h-9 max-w-[45%] flex-row items-center gap-1.5 rounded-full bg-control px-3.5 py-1">
+    <View className="min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full bg-control px-3.5 py-1">
       <Icon name="alert-circle" size={17} tone="danger" />
       <Text variant="small" weight="extrabold" tone="danger" className="shrink">
         Sign in again
@@ -52,12 +48,14 @@ interface AccountRowProps {
 
 export function AccountRow({ account, onPress }: AccountRowProps): ReactNode {
   const unreadCount = useUnreadCount(account);
+  const isBadgeInline = useScaledWidth() >= MIN_INLINE_BADGE_WIDTH_PT;
+  const revokedBadge = account.isSessionRevoked && <RevokedBadge />;
 
   return (
     <Pressable
       role="radio"
       aria-checked={account.isActive}
-      aria-label={describeAccount({ account, unreadCount })}
+      aria-label={describeAccount(account, unreadCount)}
       feedback="highlight"
       onPress={onPress}
       className="flex-row items-center gap-3 px-4 py-2.5"
@@ -70,8 +68,11 @@ export function AccountRow({ account, onPress }: AccountRowProps): ReactNode {
         <Text variant="small" tone="muted" numberOfLines={1}>
           @{account.handle}
         </Text>
+        {!isBadgeInline && revokedBadge}
       </View>
-      <AccountStatus account={account} unreadCount={unreadCount} />
+      {isBadgeInline && revokedBadge}
+      <CountBadge count={unreadCount} />
+      {account.isActive && <Icon name="checkmark-circle" size={26} tone="accent" />}
     </Pressable>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useActiveDid } from '@/auth/accounts';
@@ -8,8 +8,8 @@ import { useAccountScope } from '@/auth/AccountScope';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { getDraftsStore } from '@/storage/drafts';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { requestClose, saveAndClose } from './editor/editorActions';
 import { useEditor, useEditorState } from './editor/EditorProvider';
@@ -57,9 +57,7 @@ export function ComposerHeader(): ReactNode {
   const editor = useEditor();
   const title = useEditorState(selectTitle);
   const isPublishing = useEditorState(selectIsPublishing);
-  const { width, fontScale } = useWindowDimensions();
-  const { textScale } = useTheme();
-  const isTitleVisible = width >= FULL_HEADER_WIDTH_PT * textScale * fontScale;
+  const isTitleVisible = useScaledWidth() >= FULL_HEADER_WIDTH_PT;
 
   return (
     <View className="min-h-14 flex-row items-center border-b border-border py-1 pl-3.5 pr-4">

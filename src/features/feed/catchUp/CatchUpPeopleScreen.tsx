@@ -6,19 +6,25 @@ import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
-import { formatQuantity } from '@/utils/formatCount';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
+import { formatCount, formatQuantity } from '@/utils/formatCount';
 
 import { DigestGate } from './DigestGate';
 import { openCatchUpPosts } from './openCatchUpPosts';
 
+/** At 100% text size. On a narrower screen the count leaves out its noun. */
+const MIN_FULL_COUNT_WIDTH_PT = 310;
+
 function PersonRow({ actor, postCount }: CatchUpPerson): ReactNode {
+  const isAbbreviated = useScaledWidth() < MIN_FULL_COUNT_WIDTH_PT;
+
   return (
     <ActorRow
       actor={actor}
       onPress={() => openCatchUpPosts({ actorDid: actor.did })}
       trailing={
         <Text variant="small" weight="bold" tone="muted">
-          {formatQuantity(postCount, 'post')}
+          {isAbbreviated ? formatCount(postCount) : formatQuantity(postCount, 'post')}
         </Text>
       }
     />

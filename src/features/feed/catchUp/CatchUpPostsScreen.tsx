@@ -42,7 +42,7 @@ export function CatchUpPostsScreen({ actorDid, linkIndex }: CatchUpPostsParams):
   const digest = useCatchUp().data?.digest;
   const personName = digest?.people.find(({ actor }) => actor.did === actorDid)?.actor.displayName;
   const filter = { actorDid, linkUri: digest?.links[Number(linkIndex)]?.link.uri };
-  const title = linkIndex ? 'Posts with this link' : (personName ?? 'New posts');
+  const title = linkIndex ? 'Shared link' : (personName ?? 'New posts');
 
   return (
     <Screen header={<StackHeader title={title} />} edges={['top', 'bottom']}>

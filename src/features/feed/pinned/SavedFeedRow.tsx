@@ -39,7 +39,7 @@ export function SavedFeedRow({ feed, children }: SavedFeedRowProps): ReactNode {
           </Text>
         </View>
       </Pressable>
-      <View className="flex-row items-center">{children}</View>
+      <View className="flex-row items-center py-1">{children}</View>
     </View>
   );
 }

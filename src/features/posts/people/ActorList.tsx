@@ -1,6 +1,6 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ActorPage, ActorSummary } from '@/api/generated/types.gen';
 import { flattenPages } from '@/api/paging';
@@ -8,7 +8,7 @@ import { ActorRow } from '@/components/ActorRow';
 import type { ListProps } from '@/components/List';
 import { PagedList } from '@/components/PagedList';
 import { ActorListSkeleton } from '@/components/Skeleton';
-import { useTheme } from '@/theme/ThemeProvider';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 
 import { FollowButton } from './FollowButton';
 import { openProfile } from '../actions/openProfile';
@@ -29,11 +29,10 @@ function getActorKey({ did }: ActorSummary): string {
 }
 
 function ActorListRow({ actor, action }: { actor: ActorSummary; action: ReactNode }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const { textScale } = useTheme();
+  const scaledWidth = useScaledWidth();
   const rowProps = { actor, onPress: () => openProfile(actor.did) };
 
-  if (width >= MIN_INLINE_ACTION_WIDTH_PT * fontScale * textScale) {
+  if (scaledWidth >= MIN_INLINE_ACTION_WIDTH_PT) {
     return <ActorRow {...rowProps} trailing={action} />;
   }
   return (

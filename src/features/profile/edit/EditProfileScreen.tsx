@@ -86,7 +86,7 @@ function EditProfileForm({ profile }: { profile: Profile }): ReactNode {
             multiline
             textAlignVertical="top"
             readOnly={isPending}
-            className="min-h-40"
+            className="min-h-52"
           />
         </View>
       </FormScrollView>
