@@ -6,6 +6,7 @@ import type { PublishResult } from '@/api/generated/types.gen';
 import { getServerTime } from '@/api/serverClock';
 import { useAccountScope } from '@/auth/AccountScope';
 import { showToast } from '@/components/toast';
+import { getPublishedPostStore } from '@/features/posts/state/publishedPost';
 import { recordReplyCountChange } from '@/features/posts/state/replyCounts';
 import { useServices } from '@/services/DeviceServices';
 import { deleteDraft } from '@/storage/drafts';
@@ -45,6 +46,7 @@ export function usePublishDraft(): () => Promise<void> {
   ): Promise<void> {
     const { draft } = editor.getState();
     const action = { label: 'View', onPress: () => openThread(uri) };
+    getPublishedPostStore(did).setState({ uri });
     if (draft.replyToUri) {
       recordReplyCountChange(did, { parentUri: draft.replyToUri, delta: 1, requestedAtMs });
     }
