@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 
+import { getAccounts } from '@/auth/accounts';
 import { confirmAction, showDialog } from '@/components/dialog';
 import { showToast } from '@/components/toast';
 import { deleteDraft, listDrafts } from '@/storage/drafts';
@@ -67,7 +68,9 @@ export async function removePost(editor: Editor, postId: string): Promise<void> 
 export async function saveAndClose(editor: Editor): Promise<void> {
   if (!(await saveChanges(editor))) return;
   closeEditor(editor);
-  showToast({ message: 'Draft saved' });
+  const author = getAccounts().find(({ did }) => did === editor.getState().draft.accountDid);
+  const isOtherAccount = author && !author.isActive;
+  showToast({ message: isOtherAccount ? `Draft saved for @${author.handle}` : 'Draft saved' });
 }
 
 async function closeEmptiedDraft(editor: Editor): Promise<void> {
