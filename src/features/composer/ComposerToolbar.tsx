@@ -7,6 +7,7 @@ import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { getLanguageName } from '@/utils/languages';
 
+import { canHaveContentWarning } from './editor/draftModel';
 import { addPostAfterActive, openPanel } from './editor/editorActions';
 import { useEditor, useEditorState } from './editor/EditorProvider';
 import { selectPost } from './editor/editorStore';
@@ -44,6 +45,7 @@ export function ComposerToolbar(): ReactNode {
   const pickMedia = usePickMedia();
   const hasMedia = useEditorState((state) => Boolean(selectPost(state)?.media.length));
   const hasLinkCard = useEditorState((state) => Boolean(selectPost(state)?.linkCardUrl));
+  const canWarn = useEditorState((state) => canHaveContentWarning(selectPost(state)));
 
   function openCamera(): void {
     showActionSheet({
@@ -101,7 +103,7 @@ export function ComposerToolbar(): ReactNode {
         label="Add another post"
         onPress={() => addPostAfterActive(editor)}
       />
-      {(hasMedia || hasLinkCard) && (
+      {canWarn && (
         <IconButton
           {...TOOL_PROPS}
           icon="warning-outline"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 
+import { canHaveContentWarning } from './editor/draftModel';
 import { openPanel, removePost } from './editor/editorActions';
 import { useEditor, useEditorState } from './editor/EditorProvider';
 import { selectPost, updatePost } from './editor/editorStore';
@@ -36,6 +37,7 @@ export function PostEditor({ postId, postNumber, postCount }: PostEditorProps): 
   const quoteUri = useEditorState((state) => selectPost(state, postId)?.quoteUri);
   const linkCardUrl = useEditorState((state) => selectPost(state, postId)?.linkCardUrl);
   const warnings = useEditorState((state) => selectPost(state, postId)?.contentWarnings) ?? [];
+  const canWarn = useEditorState((state) => canHaveContentWarning(selectPost(state, postId)));
   const isThread = postCount > 1;
   const position = `Post ${postNumber} of ${postCount}`;
 
@@ -76,7 +78,7 @@ export function PostEditor({ postId, postNumber, postCount }: PostEditorProps): 
           <TargetPost uri={quoteUri} relation="quote" />
         </RemovableEmbed>
       ) : null}
-      {warnings.length > 0 && (
+      {canWarn && warnings.length > 0 && (
         <OptionChip
           icon="warning-outline"
           label={`Warning: ${describeContentWarnings(warnings)}`}

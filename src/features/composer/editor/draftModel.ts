@@ -25,3 +25,8 @@ export function createDraft(accountDid: string, prefill?: PostPrefill): Draft {
 export function hasContent({ text, media, quoteUri, linkCardUrl }: DraftPost): boolean {
   return text.trim() !== '' || media.length > 0 || Boolean(quoteUri ?? linkCardUrl);
 }
+
+/** A content warning covers media or a link card, so without either it is not published. */
+export function canHaveContentWarning(post: DraftPost | undefined): boolean {
+  return Boolean(post?.media.length || post?.linkCardUrl);
+}

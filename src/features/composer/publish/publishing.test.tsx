@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listDrafts } from '@/storage/drafts';
 import {
@@ -67,6 +67,19 @@ it('leaves no draft and no file after a success', async () => {
 
   expect(listDrafts(did)).toEqual([]);
   expect(await services.draftFiles.listFileNames()).toEqual([]);
+});
+
+it('omits the content warning of an image that has been removed', async () => {
+  await writePost();
+  await pressButton('Add content warning');
+  fireEvent.press(screen.getByText('Nudity'));
+  await pressButton('Done');
+  await pressButton('Remove image 1');
+
+  await pressButton('Post');
+  await screen.findByText('View');
+
+  expect(listSentPosts()).toMatchObject([{ contentWarnings: [] }]);
 });
 
 it('omits the empty posts of a thread', async () => {

@@ -9,7 +9,7 @@ import type { MediaAttachment } from '@/storage/draftsSchema';
 import { createRecordKey } from './createRecordKey';
 import { uploadPostMedia } from './uploadPostMedia';
 import type { UploadContext } from './uploadPostMedia';
-import { hasContent } from '../editor/draftModel';
+import { canHaveContentWarning, hasContent } from '../editor/draftModel';
 import { saveChanges } from '../editor/editorStore';
 import type { Editor } from '../editor/editorStore';
 import { analyzePost } from '../text/analyzePost';
@@ -62,7 +62,7 @@ export async function sendDraft(
       segments: analyzePost(post).segments,
       media: await uploadPostMedia({ ...context, signal, onProgress }, post),
       quoteUri: post.quoteUri,
-      contentWarnings: post.contentWarnings,
+      contentWarnings: canHaveContentWarning(post) ? post.contentWarnings : [],
     });
   }
   if (signal.aborted) throw new Error('The user cancelled as the last upload ended');
