@@ -1,12 +1,12 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ThemeRoot, useTheme } from '@/theme/ThemeProvider';
+import { useTheme } from '@/theme/ThemeProvider';
 
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const MAX_WIDTH_PT = 560;
@@ -39,52 +39,38 @@ function SheetHandle(): ReactNode {
   );
 }
 
-/** Open while mounted. The `Modal` holds screen reader focus and handles Android's back button. */
+/** Open while mounted. */
 export function Sheet({ title, isTitleVisible = true, onClose, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView>
-        <ThemeRoot>
-          <BottomSheet
-            accessible={false}
-            accessibilityRole="none"
-            accessibilityLabel={null}
-            enablePanDownToClose
-            enableOverDrag={false}
-            onClose={onClose}
-            topInset={insets.top + MARGIN_PT}
-            backdropComponent={SheetBackdrop}
-            backgroundComponent={null}
-            handleComponent={SheetHandle}
-            style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH_PT) / 2) }}
-          >
-            <BottomSheetScrollView style={{ backgroundColor: colors.surfaceRaised }}>
-              <View
-                onAccessibilityEscape={onClose}
-                style={{ paddingBottom: insets.bottom + MARGIN_PT }}
-              >
-                {isTitleVisible && (
-                  <Text role="heading" variant="heading" numberOfLines={2} className="px-4 pb-2">
-                    {title}
-                  </Text>
-                )}
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </ThemeRoot>
-      </GestureHandlerRootView>
-    </Modal>
+    <Overlay label={title} onClose={onClose}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableOverDrag={false}
+        onClose={onClose}
+        topInset={insets.top + MARGIN_PT}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH_PT) / 2) }}
+      >
+        <BottomSheetScrollView style={{ backgroundColor: colors.surfaceRaised }}>
+          <View style={{ paddingBottom: insets.bottom + MARGIN_PT }}>
+            {isTitleVisible && (
+              <Text role="heading" variant="heading" numberOfLines={2} className="px-4 pb-2">
+                {title}
+              </Text>
+            )}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
   );
 }

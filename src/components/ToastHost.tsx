@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
 
@@ -56,8 +57,7 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-
-  return (
+  const toast = (
     <Toast
       config={TOAST_CONFIG}
       type="message"
@@ -65,5 +65,14 @@ export function ToastHost(): ReactNode {
       avoidKeyboard={false}
       bottomOffset={Math.max(insets.bottom, keyboardHeight) + TAB_BAR_CLEARANCE_PT}
     />
+  );
+
+  if (Platform.OS !== 'ios') return toast;
+
+  // UIKit presents a transparent route above the app's root view.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
   );
 }

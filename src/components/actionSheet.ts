@@ -1,4 +1,3 @@
-import { Keyboard } from 'react-native';
 import { createStore } from 'zustand';
 
 import type { MenuRowProps } from './MenuRow';
@@ -20,6 +19,5 @@ export const actionSheetStore = createStore<{ content: ActionSheetContent | null
 }));
 
 export function showActionSheet(content: ActionSheetContent): void {
-  Keyboard.dismiss();
   actionSheetStore.setState({ content });
 }

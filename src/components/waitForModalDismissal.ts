@@ -1,6 +1,6 @@
 const DISMISSAL_DELAY_MS = 100;
 
-/** iOS drops a dialog, picker or share sheet that is presented while a `Modal` is being dismissed. */
+/** Lets a closed sheet or dialog unmount and release focus before the next thing is presented. */
 export function waitForModalDismissal(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, DISMISSAL_DELAY_MS));
 }
