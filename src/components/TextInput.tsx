@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { Platform, TextInput as NativeTextInput } from 'react-native';
 import type { TextInputProps as NativeTextInputProps } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
@@ -17,7 +17,9 @@ export function TextInput({ className = '', ...props }: TextInputProps): ReactNo
   return (
     <NativeTextInput
       placeholderTextColor={colors.foregroundMuted}
-      selectionColor={colors.accent}
+      // Android paints the selection in exactly this colour, whereas iOS derives a tint from it.
+      selectionColor={Platform.OS === 'android' ? `${colors.accent}66` : colors.accentText}
+      selectionHandleColor={colors.accentText}
       cursorColor={colors.accentText}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       className={`min-w-0 font-medium text-body text-foreground outline-none ${className}`}

@@ -1,5 +1,5 @@
-import { vars } from 'nativewind';
-import { createContext, use } from 'react';
+import { colorScheme, vars } from 'nativewind';
+import { createContext, use, useEffect } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -44,6 +44,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const systemScheme = useColorScheme();
   const isDark = (themeMode === 'system' ? systemScheme : themeMode) === 'dark';
   const colors = createPalette(isDark ? darkStyle : 'light', accentHex);
+
+  // Pickers, share sheets and Android's navigation bar follow the native colour scheme.
+  useEffect(() => colorScheme.set(themeMode), [themeMode]);
 
   return (
     <ThemeContext value={{ colors, isDark, textScale }}>
