@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
 import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
 interface ActionCardProps {
@@ -17,9 +17,7 @@ interface ActionCardProps {
 export function ActionCard({ icon, title, message, children }: ActionCardProps): ReactNode {
   return (
     <View className="mx-4 mt-4 rounded-sheet bg-accentTint p-5">
-      <View className="h-16 w-16 items-center justify-center self-center rounded-full bg-background">
-        <Icon name={icon} size={30} tone="accent" />
-      </View>
+      <IconCircle icon={icon} size="medium" className="self-center bg-background" />
       <Text role="heading" variant="large" weight="extrabold" className="mt-3 text-center">
         {title}
       </Text>

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { actionSheetStore } from './actionSheet';
-import { MenuRow } from './MenuRow';
 import { Sheet } from './Sheet';
-import { waitForModalDismissal } from './waitForModalDismissal';
+import { SheetActionRows } from './SheetActionRows';
 
 function closeActionSheet(): void {
   actionSheetStore.setState({ content: null });
@@ -16,17 +15,7 @@ export function ActionSheetHost(): ReactNode {
 
   return (
     <Sheet title={content.title} onClose={closeActionSheet}>
-      {content.actions.map(({ onPress, ...row }) => (
-        <MenuRow
-          key={row.label}
-          {...row}
-          trailing={null}
-          onPress={() => {
-            closeActionSheet();
-            void waitForModalDismissal().then(onPress);
-          }}
-        />
-      ))}
+      <SheetActionRows actions={content.actions} onClose={closeActionSheet} />
     </Sheet>
   );
 }

@@ -13,7 +13,6 @@ const VARIANTS = {
   destructive: { surfaceClass: 'bg-control', tone: 'danger' },
   plain: { surfaceClass: '', tone: 'muted' },
   link: { surfaceClass: '', tone: 'accent' },
-  onMedia: { surfaceClass: 'bg-scrim', tone: 'onMedia' },
 } as const;
 
 const SIZES = {

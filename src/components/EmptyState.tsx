@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './Button';
-import { Icon } from './Icon';
 import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -16,9 +16,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   return (
     <View className="grow items-center justify-center px-8 py-10">
-      <View className="h-[88px] w-[88px] items-center justify-center rounded-full bg-accentTint">
-        <Icon name={icon} size={40} tone="accent" />
-      </View>
+      <IconCircle icon={icon} size="large" className="bg-accentTint" />
       <Text role="heading" variant="large" weight="extrabold" className="mt-4 text-center">
         {title}
       </Text>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 import { Pressable } from './Pressable';
 import type { PressableProps } from './Pressable';
-import { Text } from './Text';
+import { RowLabel } from './RowLabel';
 
 export interface MenuRowProps extends PressableProps {
   label: string;
@@ -32,21 +32,8 @@ export function MenuRow({
       className={`min-h-14 flex-row items-center gap-3.5 px-4 py-2 ${props.disabled ? 'opacity-50' : ''}`}
       {...props}
     >
-      {icon && (
-        <View className="h-10 w-10 items-center justify-center rounded-full bg-control">
-          <Icon name={icon} size={20} tone={tone} />
-        </View>
-      )}
-      <View className="flex-1 items-start">
-        <Text weight="extrabold" tone={tone}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="caption" weight="medium" tone="muted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      {icon && <IconCircle icon={icon} tone={tone} className="bg-control" />}
+      <RowLabel label={label} description={description} tone={tone} />
       {trailing === undefined ? <Icon name="chevron-forward" size={18} tone="muted" /> : trailing}
     </Pressable>
   );
