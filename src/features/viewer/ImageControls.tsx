@@ -19,7 +19,7 @@ interface ImageControlsProps {
 
 function ImagePager({ images, index, onSelect }: ImageControlsProps): ReactNode {
   return (
-    <View className="flex-row items-center rounded-full bg-scrim">
+    <View aria-live="polite" className="flex-row items-center rounded-full bg-scrim">
       <IconButton
         icon="chevron-back"
         label="Previous image"
@@ -28,7 +28,7 @@ function ImagePager({ images, index, onSelect }: ImageControlsProps): ReactNode 
         disabled={index === 0}
         onPress={() => onSelect(index - 1)}
       />
-      <Text aria-live="polite" variant="small" weight="extrabold" tone="onMedia">
+      <Text variant="small" weight="extrabold" tone="onMedia">
         {`${index + 1} of ${images.length}`}
       </Text>
       <IconButton

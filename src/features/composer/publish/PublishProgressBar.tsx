@@ -13,8 +13,8 @@ export function PublishProgressBar(): ReactNode {
 
   return (
     <View className="min-h-14 flex-row items-center gap-4 border-t border-border px-4 py-1.5">
-      <View className="flex-1 gap-1.5">
-        <Text aria-live="polite" variant="small" weight="bold">
+      <View aria-live="polite" className="flex-1 gap-1.5">
+        <Text variant="small" weight="bold">
           {progress.label}
         </Text>
         <ProgressBar label={progress.label} fraction={progress.fraction} />
