@@ -1,8 +1,9 @@
 import { addAccount } from './support/accounts';
 import { disconnectBackend, reconnectBackend, signIn, submitSignInForm } from './support/app';
 import {
-  callChat,
   createDirectChat,
+  createGroupWithLink,
+  createJoinRequest,
   createMutuals,
   getButton,
   getMessage,
@@ -11,29 +12,52 @@ import {
   openChatList,
   sendMessage,
 } from './support/chat';
-import { NETWORK_URL } from './support/environment';
+import { NETWORK_URL, TABLET } from './support/environment';
 import { controlNetwork, createPost, createUser, postJson } from './support/network';
 import { expect, test } from './support/test';
 
 test('an invite link shows a preview, and Join opens the chat', async ({ page }) => {
-  const { robin, ash } = await createMutuals();
-  const { convo } = await callChat(ash, 'group.createGroup', {
-    name: 'Photo walk',
-    members: [robin.did],
-  });
-  const { joinLink } = await callChat(ash, 'group.createJoinLink', {
-    convoId: convo.id,
-    joinRule: 'anyone',
-  });
+  const { code } = await createGroupWithLink();
   await signIn(page, await createUser());
 
-  await page.goto(`/chat/${joinLink.code}`);
+  await page.goto(`/chat/${code}`);
   await expect(page.getByRole('heading', { name: 'Photo walk' })).toBeVisible();
   await expect(page.getByText('2 members')).toBeVisible();
   await getButton(page, 'Join').click();
 
   await expect(page.getByText('You joined with an invite link')).toBeVisible();
   await expect(getMessageInput(page)).toBeVisible();
+});
+
+test('an owner approves a join request', async ({ page }) => {
+  const { owner, code } = await createGroupWithLink({ requireApproval: true });
+  await createJoinRequest('Joy', code);
+  await signIn(page, owner);
+  await openChatList(page);
+  await openChat(page, 'Photo walk');
+
+  await getButton(page, '1 join request').click();
+  await getButton(page, 'Approve Joy').click();
+
+  await expect(page.getByText('Nobody is waiting')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Photo walk 3 members')).toBeVisible();
+});
+
+test('on a tablet, picking a chat asks before it replaces a new group', async ({ openDevice }) => {
+  const page = await openDevice(TABLET);
+  await signIn(page, (await createDirectChat()).robin);
+  await openChatList(page);
+  await getButton(page, 'New chat').click();
+  await getButton(page, 'New group').click();
+  await page.getByLabel('Group name').fill('Hut crew');
+
+  await openChat(page, 'Ash Lindqvist, 1 unread message');
+  await getButton(page, 'Discard').click();
+
+  await expect(getMessage(page, 'Hello')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Pick a chat')).toBeVisible();
 });
 
 test('two accounts exchange messages and reactions live', async ({ page, openDevice }) => {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { addAccount } from './support/accounts';
 import { signIn } from './support/app';
+import { openComposer } from './support/composer';
 import { BACKEND_URL } from './support/environment';
 import { createPost, createUser, followUser, putRecords } from './support/network';
 import { expect, test } from './support/test';
@@ -125,6 +126,18 @@ test('a tapped alert opens its thread from beneath a sheet', async ({ page }) =>
   await expect(getRow(page, 'Which side did you climb?')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+});
+
+test('an alert tapped in the Composer keeps its text as a draft', async ({ page }) => {
+  const { user, alert } = await createUserWithReply();
+  await signIn(page, user);
+  await openComposer(page, 'Half a thought');
+
+  await page.evaluate(`fakePush.tapAlert(${JSON.stringify(alert)})`);
+
+  await expect(getRow(page, 'Which side did you climb?')).toBeVisible();
+  await page.goto('/drafts');
+  await expect(page.getByText('Half a thought')).toBeVisible();
 });
 
 const TAP_METHODS = {

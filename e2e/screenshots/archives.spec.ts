@@ -1,5 +1,5 @@
-import { captureScreen, failRequests, signInForCapture, stallRequests } from './capture';
-import { disconnectBackend } from '../support/app';
+import { captureScreen, failRequests, signInForCapture } from './capture';
+import { captureFallbacks } from './captureFallbacks';
 import { NETWORK_URL } from '../support/environment';
 import { createUser } from '../support/network';
 import type { TestUser } from '../support/network';
@@ -47,18 +47,5 @@ test('archives without content', async ({ page }) => {
   await expect(page.getByText('No archives yet')).toBeVisible();
   await captureScreen(page, 'archives-empty');
 
-  await stallRequests(page, '/archives');
-  await page.reload();
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'archives-loading');
-
-  await failRequests(page, '/archives', 'INTERNAL_ERROR');
-  await page.reload();
-  await expect(page.getByText("Couldn't load this")).toBeVisible();
-  await captureScreen(page, 'archives-error');
-
-  await disconnectBackend(page);
-  await page.reload();
-  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
-  await captureScreen(page, 'archives-offline');
+  await captureFallbacks(page, 'archives', '/archives', 'INTERNAL_ERROR');
 });

@@ -1,22 +1,19 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreen, failRequests, signInForCapture, stallRequests } from './capture';
+import { captureWithText } from './captureWithText';
 import { disconnectBackend, jonas, maya, noChatUser } from '../support/app';
 import {
+  createGroupWithLink,
+  createJoinRequest,
   getButton,
   getMessage,
   getMessageInput,
   openChat,
   openChatList,
+  sendFromOtherApp,
   sendMessage,
 } from '../support/chat';
 import { createUser } from '../support/network';
 import { expect, test } from '../support/test';
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeInViewport();
-  await captureScreen(page, name);
-}
 
 // The seed is shared, so its chats must stay unread.
 test.beforeEach(({ page }) => stallRequests(page, '/conversations/*/read'));
@@ -74,6 +71,40 @@ test('group chat', async ({ page }) => {
   await page.context().setOffline(true);
   await sendMessage(page, 'I’ll bring breakfast');
   await captureWithText(page, 'Retry', 'chat-offline');
+});
+
+test('group owner', async ({ page }) => {
+  const { owner, member, convoId, code } = await createGroupWithLink({ requireApproval: true });
+  await createJoinRequest('Joy Adeyemi', code);
+  await createJoinRequest('Wilhelmina Featherstonehaugh-Okonkwo', code);
+  const { id: messageId } = await sendFromOtherApp(owner, convoId, 'Where shall we meet?');
+  await sendFromOtherApp(member, convoId, 'At the old harbour', { replyTo: { messageId } });
+  await signInForCapture(page, owner);
+  await openChatList(page);
+  await openChat(page, 'Photo walk');
+  await captureWithText(page, 'Replying to', 'chat-reply');
+
+  await getButton(page, '2 join requests').click();
+  await captureWithText(page, 'Joy Adeyemi', 'chat-join-requests');
+  await getButton(page, /^Approve Joy/).click();
+  await expect(getButton(page, /^Approve Joy/)).toBeHidden();
+  await getButton(page, /^Decline Wilhelmina/).click();
+  await captureWithText(page, 'Nobody is waiting', 'chat-join-requests-empty');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Photo walk 3 members').click();
+  await getButton(page, 'Rename group').click();
+  await captureWithText(page, 'Group name', 'chat-rename-group');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Add members').click();
+  await captureWithText(page, 'Search to find anyone else', 'chat-add-members');
+
+  await page.goto(`/messages/direct?did=${member.did}`);
+  await captureWithText(page, 'Say hello', 'chat-empty');
+  await getButton(page, 'Chat options').click();
+  await getButton(page, /^Block/).click();
+  await getButton(page, 'Block').click();
+  await captureWithText(page, 'You have blocked', 'chat-blocked');
 });
 
 test('chats, other states', async ({ page }) => {

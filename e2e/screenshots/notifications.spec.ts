@@ -1,27 +1,9 @@
-import type { Page } from '@playwright/test';
-
-import { captureScreen, failRequests, signInForCapture, stallRequests } from './capture';
-import { disconnectBackend, maya } from '../support/app';
+import { captureScreen, signInForCapture } from './capture';
+import { captureFallbacks } from './captureFallbacks';
+import { maya } from '../support/app';
 import { BACKEND_URL } from '../support/environment';
 import { createUser, followUser } from '../support/network';
 import { expect, test } from '../support/test';
-
-async function captureFallbacks(page: Page, name: string, pathGlob: string) {
-  await stallRequests(page, pathGlob);
-  await page.reload();
-  await expect(page.getByRole('progressbar').first()).toBeVisible();
-  await captureScreen(page, `${name}-loading`);
-
-  await failRequests(page, pathGlob);
-  await page.reload();
-  await expect(page.getByText("Couldn't load this")).toBeVisible();
-  await captureScreen(page, `${name}-error`);
-
-  await disconnectBackend(page);
-  await page.reload();
-  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
-  await captureScreen(page, `${name}-offline`);
-}
 
 test('notifications', async ({ page }) => {
   // The seed's notifications stay unread for other tests.

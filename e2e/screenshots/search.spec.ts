@@ -1,19 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen, failRequests, signInForCapture, stallRequests } from './capture';
+import { captureWithText } from './captureWithText';
 import { disconnectBackend, maya } from '../support/app';
 import { BACKEND_URL } from '../support/environment';
 import { expect, test } from '../support/test';
 
 test.beforeEach(({ page }) => signInForCapture(page, maya, { cloudSync: false }));
 
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 async function captureLoading(page: Page, name: string) {
-  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
   await captureScreen(page, name);
 }
 

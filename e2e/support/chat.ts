@@ -22,8 +22,8 @@ export async function callChat(user: TestUser, method: string, body?: object) {
   return response.json();
 }
 
-function sendFromOtherApp(user: TestUser, convoId: string, text: string) {
-  return callChat(user, 'convo.sendMessage', { convoId, message: { text } });
+export function sendFromOtherApp(user: TestUser, convoId: string, text: string, fields?: object) {
+  return callChat(user, 'convo.sendMessage', { convoId, message: { text, ...fields } });
 }
 
 /** Creates Robin Vale and Ash Lindqvist, who follow each other. */
@@ -39,6 +39,25 @@ export async function createDirectChat(texts = ['Hello']) {
   const { convo } = await callChat(ash, `convo.getConvoForMembers?members=${robin.did}`);
   for (const text of texts) await sendFromOtherApp(ash, convo.id, text);
   return { robin, ash, convoId: convo.id };
+}
+
+/** Creates Ash's group with Robin, and its invite link. */
+export async function createGroupWithLink({ requireApproval = false } = {}) {
+  const { robin, ash } = await createMutuals();
+  const { convo } = await callChat(ash, 'group.createGroup', {
+    name: 'Photo walk',
+    members: [robin.did],
+  });
+  const { joinLink } = await callChat(ash, 'group.createJoinLink', {
+    convoId: convo.id,
+    joinRule: 'anyone',
+    requireApproval,
+  });
+  return { owner: ash, member: robin, convoId: convo.id, code: joinLink.code };
+}
+
+export async function createJoinRequest(displayName: string, code: string) {
+  await callChat(await createUser(displayName), 'group.requestJoin', { code });
 }
 
 export function getButton(page: Page, name: string | RegExp) {

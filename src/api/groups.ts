@@ -4,12 +4,18 @@ import type {
   Conversation,
   GroupMemberPage,
   GroupName,
+  JoinRequestPage,
   NewGroup,
   NewMembers,
 } from './generated/types.gen';
-import { zConversation, zGroupMemberPage } from './generated/zod.gen';
+import { zConversation, zGroupMemberPage, zJoinRequestPage } from './generated/zod.gen';
 import { buildPagedQueryOptions } from './pagedQuery';
 import type { PagedQueryOptions } from './pagedQuery';
+
+export interface JoinRequestAnswer {
+  did: string;
+  decision: 'approve' | 'reject';
+}
 
 function getPath(convoId: string): string {
   return `/groups/${encodeURIComponent(convoId)}`;
@@ -59,4 +65,22 @@ export function setInviteLinkEnabled(
 ): Promise<Conversation> {
   const method = isEnabled ? 'POST' : 'DELETE';
   return api.request({ method, path: `${getPath(convoId)}/invite-link`, schema: zConversation });
+}
+
+export function getJoinRequestsQueryOptions(
+  api: ApiClient,
+  convoId: string,
+): PagedQueryOptions<JoinRequestPage> {
+  const queryKey = [...getConversationKey(convoId), 'joinRequests'];
+  const request = { path: `${getPath(convoId)}/join-requests`, schema: zJoinRequestPage };
+  return { ...buildPagedQueryOptions(api, queryKey, request), gcTime: 0 };
+}
+
+export function answerJoinRequest(
+  api: ApiClient,
+  convoId: string,
+  { did, decision }: JoinRequestAnswer,
+): Promise<Conversation> {
+  const path = `${getPath(convoId)}/join-requests/${encodeURIComponent(did)}/${decision}`;
+  return api.request({ method: 'POST', path, schema: zConversation });
 }

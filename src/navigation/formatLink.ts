@@ -3,6 +3,7 @@ import { BLUESKY_WEB_URL } from '@/config/urls';
 import { APP_PROTOCOL } from './parseLink';
 import type { BlueskyLink, RecordLink } from './parseLink';
 
+const RECORD_TYPES: RecordLink['type'][] = ['post', 'feed', 'list', 'starterPack'];
 const COLLECTIONS: Record<RecordLink['type'], string> = {
   post: 'app.bsky.feed.post',
   feed: 'app.bsky.feed.generator',
@@ -56,4 +57,8 @@ export function formatAppUrl(link: BlueskyLink): string {
 
 export function formatRecordUri({ type, actor, recordKey }: RecordLink): string {
   return `at://${actor}/${COLLECTIONS[type]}/${recordKey}`;
+}
+
+export function findRecordType(collection: string): RecordLink['type'] | undefined {
+  return RECORD_TYPES.find((type) => COLLECTIONS[type] === collection);
 }

@@ -99,5 +99,5 @@ export async function startChat({ history = [], conversation = buildConversation
 }
 
 export function waitUntilIdle({ queryClient }) {
-  return waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  return waitFor(() => expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0));
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { ThreadArchive } from '@/api/generated/types.gen';
-import { MenuRow } from '@/components/MenuRow';
+import { SheetActionRows } from '@/components/SheetActionRows';
 import { Text } from '@/components/Text';
-import { waitForModalDismissal } from '@/components/waitForModalDismissal';
 import { navigateBack } from '@/navigation/navigateBack';
 import { useServices } from '@/services/DeviceServices';
 import { formatQuantity } from '@/utils/formatCount';
@@ -29,17 +28,7 @@ export function ArchiveResult({ archive }: { archive: ThreadArchive }): ReactNod
       <Text variant="small" tone="muted" className="px-4 pb-2">
         {describeContents(archive)}
       </Text>
-      {buildShareActions(share, archive).map(({ onPress, ...row }) => (
-        <MenuRow
-          key={row.label}
-          {...row}
-          trailing={null}
-          onPress={() => {
-            navigateBack();
-            void waitForModalDismissal().then(onPress);
-          }}
-        />
-      ))}
+      <SheetActionRows actions={buildShareActions(share, archive)} onClose={navigateBack} />
     </>
   );
 }

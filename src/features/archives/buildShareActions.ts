@@ -1,5 +1,6 @@
 import type { ThreadArchive } from '@/api/generated/types.gen';
 import type { SheetAction } from '@/components/actionSheet';
+import { copyToClipboard } from '@/components/copyToClipboard';
 import { showErrorToast } from '@/components/toast';
 import { openInBrowser } from '@/navigation/openLink';
 import type { ShareService } from '@/services/share';
@@ -20,6 +21,11 @@ export function buildShareActions(
       label: 'Share link',
       icon: 'share-outline',
       onPress: () => share.shareUrl(url).catch(showErrorToast),
+    },
+    {
+      label: 'Copy link',
+      icon: 'copy-outline',
+      onPress: () => copyToClipboard(url, 'Link copied'),
     },
     { label: 'Open in browser', icon: 'open-outline', onPress: () => openInBrowser(url) },
   ];

@@ -3,11 +3,11 @@ import { formatCount, formatQuantity } from '@/utils/formatCount';
 
 import type { ExportProgress } from './exportTask';
 
-/** "1 KB", "48.2 MB", "1.25 GB". */
+/** "1 KB", "48.2 MB", "1.25 GB", with a no-break space. */
 function formatByteCount(byteCount: number): string {
-  if (byteCount >= 1e9) return `${(byteCount / 1e9).toFixed(2)} GB`;
-  if (byteCount >= 1e6) return `${(byteCount / 1e6).toFixed(1)} MB`;
-  return `${Math.ceil(byteCount / 1e3)} KB`;
+  if (byteCount >= 1e9) return `${(byteCount / 1e9).toFixed(2)}\u00A0GB`;
+  if (byteCount >= 1e6) return `${(byteCount / 1e6).toFixed(1)}\u00A0MB`;
+  return `${Math.ceil(byteCount / 1e3)}\u00A0KB`;
 }
 
 export function describeProgress({ step, completedCount, totalCount }: ExportProgress): string {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 
@@ -8,11 +9,11 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TabHeader } from '@/components/TabHeader';
+import { getConversationRoute } from '@/navigation/routes';
 import { memoizeByAccount } from '@/storage/instanceCache';
 
 import { ChatAccessGate } from './ChatAccessGate';
 import { ConversationList } from './list/ConversationList';
-import type { ConversationSelectionProps } from './list/ConversationList';
 import { filterConversations } from './list/filterConversations';
 import { RequestsRow } from './list/RequestsRow';
 import { useConversations } from './list/useConversations';
@@ -20,16 +21,21 @@ import { useConversations } from './list/useConversations';
 /** Outlives the screen, which remounts when a tablet rotates. */
 const getSearchTextStore = memoizeByAccount(() => createStore(() => ''));
 
-function openNewChat(): void {
-  router.push('/messages/new');
+interface ChatListScreenProps {
+  selectedConvoId?: string;
+  onOpenRoute?: (route: Href) => void;
 }
 
-export function ChatListScreen(selectionProps: ConversationSelectionProps): ReactNode {
+export function ChatListScreen({
+  selectedConvoId,
+  onOpenRoute = router.push,
+}: ChatListScreenProps): ReactNode {
   const { did, hasChatAccess } = useCurrentAccount();
   const { query, conversations } = useConversations('accepted');
   const searchTextStore = getSearchTextStore(did);
   const searchText = useStore(searchTextStore);
   const isSearching = searchText.trim() !== '';
+  const openNewChat = (): void => onOpenRoute('/messages/new');
   const newChatButton = <IconButton icon="create-outline" label="New chat" onPress={openNewChat} />;
 
   return (
@@ -41,10 +47,15 @@ export function ChatListScreen(selectionProps: ConversationSelectionProps): Reac
           onChangeText={(text) => searchTextStore.setState(text)}
         />
         <ConversationList
-          {...selectionProps}
           query={query}
           conversations={filterConversations(conversations, searchText)}
-          header={isSearching ? undefined : <RequestsRow />}
+          selectedConvoId={selectedConvoId}
+          onSelect={({ id }) => onOpenRoute(getConversationRoute(id))}
+          header={
+            isSearching ? undefined : (
+              <RequestsRow onPress={() => onOpenRoute('/messages/requests')} />
+            )
+          }
           emptyState={
             <EmptyState
               icon={isSearching ? 'search-outline' : 'chatbubbles-outline'}

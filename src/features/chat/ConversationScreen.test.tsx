@@ -1,5 +1,6 @@
 /** @jest-environment node */
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { AccessibilityInfo } from 'react-native';
 
 import {
@@ -14,6 +15,7 @@ import { TEST_ACCOUNT } from '@/testing/testAccount';
 
 import { ConversationScreen } from './ConversationScreen';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-router', () => ({ useIsFocused: () => true, useNavigation: jest.fn() }));
 // The real list renders rows only once the device has measured them.
 jest.mock('@legendapp/list/react-native', () => ({
@@ -26,8 +28,9 @@ async function renderChat({ message = buildMessage(1), conversation } = {}) {
   chat.backend.setHandler(`POST /conversations/${CONVO_ID}/read`, () => buildConversation());
   jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   render(<ConversationScreen convoId={CONVO_ID} />, chat);
+  const messageElement = await screen.findByRole('article');
   await waitUntilIdle(chat.scope);
-  return { ...chat, messageElement: await screen.findByRole('article') };
+  return { ...chat, messageElement };
 }
 
 function performAction(element, actionName) {
@@ -89,6 +92,26 @@ describe('with a screen reader', () => {
       ]),
     );
   });
+});
+
+it('shows which message a reply answers', async () => {
+  const message = buildMessage(1, { replyToText: 'Which hut?' });
+
+  const { messageElement } = await renderChat({ message });
+
+  expect(messageElement).toHaveTextContent(/Replying to: Which hut\?/);
+  expect(messageElement).toHaveAccessibleName(/In reply to: Which hut\?/);
+});
+
+it('copies a shortened link in full', async () => {
+  const uri = 'https://example.com/huts/upper-ridge';
+  const segments = [{ type: 'link', text: 'example.com/huts/upper-r...', uri }];
+  const { messageElement } = await renderChat({ message: buildMessage(1, { segments }) });
+
+  performAction(messageElement, 'Copy text');
+
+  await screen.findByText('Text copied');
+  expect(setStringAsync).toHaveBeenCalledWith(uri);
 });
 
 it('marks an unread chat as read when it opens', async () => {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ChatScreenFrame } from './ChatScreenFrame';
 import { ConversationFooter } from './conversation/ConversationFooter';
 import { ConversationHeader } from './conversation/ConversationHeader';
+import { JoinRequestsBanner } from './conversation/JoinRequestsBanner';
 import { MessageHistory } from './conversation/MessageHistory';
 import { ConversationFallbackScreen } from './ConversationFallbackScreen';
 import { useConversation } from './useConversation';
@@ -14,6 +15,7 @@ export function ConversationScreen({ convoId }: { convoId: string }): ReactNode 
 
   return (
     <ChatScreenFrame key={convoId} header={<ConversationHeader conversation={conversation} />}>
+      <JoinRequestsBanner conversation={conversation} />
       <MessageHistory conversation={conversation} />
       <ConversationFooter conversation={conversation} />
     </ChatScreenFrame>

@@ -7,7 +7,7 @@ import { navigateBack } from '@/navigation/navigateBack';
 import { getConversationRoute } from '@/navigation/routes';
 
 export function getGroupRoute(
-  screen: 'group' | 'rename-group' | 'add-members',
+  screen: 'group' | 'rename-group' | 'add-members' | 'join-requests',
   convoId: string,
 ): Href {
   return { pathname: `/messages/${screen}`, params: { convoId } };

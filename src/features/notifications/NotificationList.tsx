@@ -17,8 +17,8 @@ import { NotificationListSkeleton } from './NotificationListSkeleton';
 import { NotificationRow } from './NotificationRow';
 import { useNotificationGroups } from './useNotificationGroups';
 
-const ESTIMATED_ROW_HEIGHT_PX = 120;
-const TOP_THRESHOLD_PX = 40;
+const ESTIMATED_ROW_HEIGHT_PT = 120;
+const TOP_THRESHOLD_PT = 40;
 /** The likes of a popular post fill pages without adding a row, and would otherwise all load. */
 const MAX_PAGES_WITHOUT_NEW_ROW = 10;
 
@@ -75,8 +75,8 @@ export function NotificationList({ filter }: { filter: NotificationFilter }): Re
       getPost={getFullPost}
       keyExtractor={getGroupKey}
       renderItem={(group) => <NotificationRow group={group} />}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-      onScroll={(event) => setIsAtTop(event.nativeEvent.contentOffset.y < TOP_THRESHOLD_PX)}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT_PT}
+      onScroll={(event) => setIsAtTop(event.nativeEvent.contentOffset.y < TOP_THRESHOLD_PT)}
       skeleton={<NotificationListSkeleton />}
       emptyState={<EmptyState {...EMPTY_STATES[filter]} />}
       {...refreshProps}

@@ -10,6 +10,7 @@ import { SearchView } from './SearchView';
 jest.mock('expo-router', () => ({
   router: { push: jest.fn() },
   useIsFocused: () => true,
+  useScrollToTop: jest.fn(),
   useNavigation: () => ({ addListener: () => undefined }),
 }));
 
@@ -61,6 +62,16 @@ describe('without a query', () => {
     expect(screen.getByRole('button', { name: '1. #aurora, Northern lights' })).toBeVisible();
   });
 
+  it('lists the trends after the fifth on "See all"', async () => {
+    const items = [...'abcdef'].map((tag) => ({ tag, topicName: 'Letters', authors: [] }));
+    await renderSearchView({ trending: { items } });
+    expect(screen.queryByText('#f')).toBeNull();
+
+    fireEvent.press(screen.getByRole('button', { name: 'See all: Trending hashtags' }));
+
+    expect(screen.getByRole('button', { name: '6. #f, Letters' })).toBeVisible();
+  });
+
   it('omits the trending section on a network without trends', async () => {
     await renderSearchView({ trending: { items: [] } });
 
@@ -101,6 +112,17 @@ describe('with a query', () => {
     await screen.findByText('No one found');
 
     expect(screen.getByRole('radio', { name: 'Users' })).toBeChecked();
+  });
+
+  it('searches users for a handle that follows a submitted search of posts', async () => {
+    await renderSearchView();
+    setText('maps');
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+    await screen.findByText('No posts found');
+
+    setText('@mira');
+
+    expect(await screen.findByText('No one found')).toBeOnTheScreen();
   });
 
   it('offers a typed link without opening it', async () => {

@@ -1,12 +1,13 @@
-import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useIsFocused, useScrollToTop } from 'expo-router';
+import { useImperativeHandle, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { SearchField } from '@/components/SearchField';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
+import { useSetting } from '@/hooks/useSetting';
 
 import { ExploreSections } from './explore/ExploreSections';
 import { RecentSearchesSection } from './explore/RecentSearchesSection';
@@ -14,6 +15,8 @@ import { SearchResults } from './results/SearchResults';
 import { useSearchInput } from './useSearchInput';
 
 const FIELD_LABEL = 'Search posts, people and hashtags';
+/** The window width from which `FIELD_LABEL` fits in the field at 100% text size. */
+const MIN_FULL_LABEL_WIDTH_PT = 350;
 
 function AndroidBackAction({ onPress }: { onPress: () => void }): null {
   useAndroidBackButton(onPress);
@@ -25,6 +28,8 @@ export function SearchView({ initialQuery }: { initialQuery: string }): ReactNod
   const input = useSearchInput(initialQuery);
   const [isSearching, setIsSearching] = useState(false);
   const isScreenFocused = useIsFocused();
+  const { width, fontScale } = useWindowDimensions();
+  const isLabelClipped = width < MIN_FULL_LABEL_WIDTH_PT * fontScale * useSetting('textScale');
 
   function cancelSearch(): void {
     Keyboard.dismiss();
@@ -32,13 +37,18 @@ export function SearchView({ initialQuery }: { initialQuery: string }): ReactNod
     setIsSearching(false);
   }
 
+  // Pressing the selected tab returns to its start, which here means leaving the search.
+  const tabPressRef = useRef<{ scrollToTop: () => void }>(null);
+  useImperativeHandle(tabPressRef, () => ({ scrollToTop: cancelSearch }));
+  useScrollToTop(tabPressRef);
+
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
       <View className="flex-row">
         <View className="flex-1">
           <SearchField
             aria-label={FIELD_LABEL}
-            placeholder={isSearching ? 'Search or paste a link' : FIELD_LABEL}
+            placeholder={isSearching || isLabelClipped ? 'Search' : FIELD_LABEL}
             value={input.text}
             onChangeText={input.changeText}
             onSubmitEditing={input.submitText}

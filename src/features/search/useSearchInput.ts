@@ -63,15 +63,17 @@ export function useSearchInput(initialQuery: string): SearchInput {
 
   function runSearch(nextSearch: Search): void {
     Keyboard.dismiss();
-    replaceSearch(nextSearch.query, nextSearch.segment);
+    // A default segment stays unselected, so that the next query gets its own default.
+    const isDefaultSegment = nextSearch.segment === getDefaultSegment(nextSearch.query);
+    replaceSearch(nextSearch.query, isDefaultSegment ? undefined : nextSearch.segment);
     addRecentSearch(did, nextSearch);
   }
 
   function submitText(): void {
     const typedQuery = cleanPastedText(text);
+    const segment = selectedSegment ?? getDefaultSegment(typedQuery);
     if (parseLink(typedQuery)) openTextAsLink(typedQuery);
-    else
-      runSearch({ query: typedQuery, segment: selectedSegment ?? getDefaultSegment(typedQuery) });
+    else runSearch({ query: typedQuery, segment });
   }
 
   // Results appear without a submit, so a search also counts as recent when one of them is opened.

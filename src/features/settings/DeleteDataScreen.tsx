@@ -13,7 +13,7 @@ import { useDeleteAccountData } from './useDeleteAccountData';
 
 export function DeleteDataScreen(): ReactNode {
   const { did, handle } = useCurrentAccount();
-  const deletion = useDeleteAccountData();
+  const deleteMutation = useDeleteAccountData();
 
   async function confirmDeletion(): Promise<void> {
     const draftCount = listDrafts(did).length;
@@ -25,7 +25,7 @@ export function DeleteDataScreen(): ReactNode {
       confirmLabel: 'Delete and sign out',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deleteMutation.mutate();
   }
 
   return (
@@ -61,7 +61,7 @@ export function DeleteDataScreen(): ReactNode {
         label="Delete my data from the Dogear server"
         variant="destructive"
         size="large"
-        isLoading={deletion.isPending}
+        isLoading={deleteMutation.isPending}
         onPress={() => void confirmDeletion()}
         className="mx-4 mt-6"
       />

@@ -12,7 +12,7 @@ import { AccountCard } from './AccountCard';
 
 const SECTIONS: { title: string; rows: (MenuRowProps & { route: Href })[] }[] = [
   {
-    title: 'Reading',
+    title: 'Preferences',
     rows: [
       { label: 'Appearance', icon: 'color-palette-outline', route: '/settings/appearance' },
       { label: 'Timeline', icon: 'reader-outline', route: '/settings/timeline' },

@@ -14,7 +14,7 @@ export function useDeleteAccountData(): UseMutationResult<void, Error, void> {
     mutationFn: () => deleteAccountData(api),
     onSuccess: async () => {
       await signOut(did);
-      showToast({ icon: 'checkmark-circle-outline', message: 'Your data has been deleted.' });
+      showToast({ message: 'Your data has been deleted.' });
     },
     onError: (error) => showErrorToast(error),
   });

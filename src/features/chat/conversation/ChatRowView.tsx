@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 
 import { Text } from '@/components/Text';
 import { useServerTime } from '@/hooks/useServerTime';
-import { formatDay } from '@/utils/formatTime';
 
 import type { ChatRow } from './chatRows';
+import { formatSentTime } from '../message/describeMessage';
 import { MessageRow } from '../message/MessageRow';
 import type { MessageRowContext } from '../message/MessageRow';
 import { UnsentMessageRow } from '../message/UnsentMessageRow';
 
-function DaySeparator({ sentAt }: { sentAt: string }): ReactNode {
+function TimeSeparator({ sentAt }: { sentAt: string }): ReactNode {
   return (
     <Text role="heading" variant="caption" weight="bold" tone="muted" className="pt-4 text-center">
-      {formatDay(sentAt, useServerTime())}
+      {formatSentTime(sentAt, useServerTime())}
     </Text>
   );
 }
@@ -30,8 +30,8 @@ export function ChatRowView({ row, ...context }: MessageRowContext & { row: Chat
       );
     case 'unsent':
       return <UnsentMessageRow message={row.message} />;
-    case 'day':
-      return <DaySeparator sentAt={row.sentAt} />;
+    case 'separator':
+      return <TimeSeparator sentAt={row.sentAt} />;
     case 'notice':
       return (
         <Text variant="caption" tone="muted" className="px-8 pt-2.5 text-center">

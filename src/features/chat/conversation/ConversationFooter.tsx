@@ -32,7 +32,7 @@ function FooterNotice({ text, children }: { text: string; children: ReactNode })
 
 function RequestFooter({ conversation }: { conversation: Conversation }): ReactNode {
   const declineRequest = useLeaveConversation(navigateBack);
-  const acceptance = useConversationMutation(acceptChatRequest);
+  const acceptMutation = useConversationMutation(acceptChatRequest);
 
   return (
     <FooterNotice
@@ -49,8 +49,8 @@ function RequestFooter({ conversation }: { conversation: Conversation }): ReactN
         <Button
           label="Accept"
           size="large"
-          isLoading={acceptance.isPending}
-          onPress={() => acceptance.mutate(conversation.id)}
+          isLoading={acceptMutation.isPending}
+          onPress={() => acceptMutation.mutate(conversation.id)}
           className="flex-1"
         />
       </View>

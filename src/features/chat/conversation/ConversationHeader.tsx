@@ -28,7 +28,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
       <Pressable
         accessibilityHint={conversation.group ? 'Opens the group details' : 'Opens the profile'}
         onPress={() => openConversationDetails(conversation)}
-        className="min-h-11 flex-1 flex-row items-center gap-2.5"
+        className="min-h-11 flex-1 flex-row items-center gap-2.5 py-1"
       >
         <ConversationAvatar conversation={conversation} size={40} />
         <View className="flex-1 items-start">

@@ -15,8 +15,9 @@ import { buildChatRows } from './chatRows';
 import { MessageList } from './MessageList';
 import { MessageListSkeleton } from './MessageListSkeleton';
 import { useChatItems } from './useChatItems';
+import { useMarkRead } from './useMarkRead';
 import { useMessageAnnouncements } from './useMessageAnnouncements';
-import { useMarkRead, useOpenConversation } from './useOpenConversation';
+import { useOpenConversation } from './useOpenConversation';
 import { MessageSheet } from '../message/MessageSheet';
 
 export function MessageHistory({ conversation }: { conversation: Conversation }): ReactNode {

@@ -20,7 +20,7 @@ interface MessageListProps extends MessageRowContext {
   rows: ChatRow[];
 }
 
-function isScreenAwayFromEnd({
+function isOneViewportFromEnd({
   contentSize,
   contentOffset,
   layoutMeasurement,
@@ -67,7 +67,7 @@ export function MessageList({ query, rows, ...rowContext }: MessageListProps): R
         maintainVisibleContentPosition
         onStartReached={loadOlderItems}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsAwayFromEnd(isScreenAwayFromEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => setIsAwayFromEnd(isOneViewportFromEnd(nativeEvent))}
         keyboardDismissMode="interactive"
         ListHeaderComponent={query.hasNextPage || !isLoaded ? statusRow : null}
         contentContainerStyle={{ paddingBottom: 12 }}

@@ -18,9 +18,9 @@ const messagesAroundMidnight = [buildMessage('2027-01-01T23:59'), buildMessage('
 
 it("starts each of the device's calendar days with a separator", () => {
   expect(listTypes(buildChatRows(messagesAroundMidnight, [], false))).toEqual([
-    'day',
+    'separator',
     'message',
-    'day',
+    'separator',
     'message',
   ]);
 });
@@ -28,9 +28,15 @@ it("starts each of the device's calendar days with a separator", () => {
 it('omits the first separator while older history remains', () => {
   expect(listTypes(buildChatRows(messagesAroundMidnight, [], true))).toEqual([
     'message',
-    'day',
+    'separator',
     'message',
   ]);
+});
+
+it('separates messages that are an hour apart', () => {
+  const messages = [buildMessage('2027-01-02T10:00'), buildMessage('2027-01-02T11:00')];
+
+  expect(listTypes(buildChatRows(messages, [], true))).toEqual(['message', 'separator', 'message']);
 });
 
 it('starts a run at another sender or after a pause', () => {

@@ -5,10 +5,11 @@ import { listClientIds } from '../live/outbox';
 
 /** A run is a series of one sender's messages, each within this time of the previous one. */
 const MAX_RUN_GAP_MS = 5 * 60_000;
+const MIN_SEPARATOR_GAP_MS = 60 * 60_000;
 
 export type ChatRow = { key: string } & (
   | { type: 'message'; message: ChatMessage; isRunStart: boolean; isRunEnd: boolean }
-  | { type: 'day'; sentAt: string }
+  | { type: 'separator'; sentAt: string }
   | { type: 'notice'; text: string }
   | { type: 'unsent'; message: UnsentMessage }
 );
@@ -19,12 +20,20 @@ function isSameDay(first: ChatItem, second: ChatItem): boolean {
   );
 }
 
+function getGapMs(earlier: ChatItem, later: ChatItem): number {
+  return Date.parse(later.sentAt) - Date.parse(earlier.sentAt);
+}
+
+function needsSeparator(earlier: ChatItem, later: ChatItem): boolean {
+  return !isSameDay(earlier, later) || getGapMs(earlier, later) >= MIN_SEPARATOR_GAP_MS;
+}
+
 function isSameRun(earlier: ChatItem | undefined, later: ChatItem | undefined): boolean {
   return (
     earlier?.type === 'message' &&
     later?.type === 'message' &&
     earlier.senderDid === later.senderDid &&
-    Date.parse(later.sentAt) - Date.parse(earlier.sentAt) <= MAX_RUN_GAP_MS
+    getGapMs(earlier, later) <= MAX_RUN_GAP_MS
   );
 }
 
@@ -40,7 +49,7 @@ function buildItemRow(item: ChatItem, previousItem?: ChatItem, nextItem?: ChatIt
   };
 }
 
-/** `items` is oldest first. Its first day gets no separator while `hasOlderItems` may extend it. */
+/** `items` is oldest first. The first gets no separator while `hasOlderItems` may precede it. */
 export function buildChatRows(
   items: ChatItem[],
   unsentMessages: UnsentMessage[],
@@ -49,8 +58,10 @@ export function buildChatRows(
   const rows: ChatRow[] = [];
   items.forEach((item, index) => {
     const previousItem = items[index - 1];
-    const isDayStart = previousItem ? !isSameDay(previousItem, item) : !hasOlderItems;
-    if (isDayStart) rows.push({ type: 'day', key: `day/${item.id}`, sentAt: item.sentAt });
+    const hasSeparator = previousItem ? needsSeparator(previousItem, item) : !hasOlderItems;
+    if (hasSeparator) {
+      rows.push({ type: 'separator', key: `separator/${item.id}`, sentAt: item.sentAt });
+    }
     rows.push(buildItemRow(item, previousItem, items[index + 1]));
   });
 

@@ -18,19 +18,19 @@ export function AddMembersScreen({ convoId }: { convoId: string }): ReactNode {
   const { conversation } = useConversation(convoId);
   const { members } = useMembers(convoId, conversation?.group?.memberCount);
   const [selectedActors, setSelectedActors] = useState<Actor[]>([]);
-  const addition = useConversationMutation(
+  const addMutation = useConversationMutation(
     (api) => addMembers(api, convoId, { memberDids: selectedActors.map(({ did }) => did) }),
     showMemberErrorToast,
   );
-  useFormExit({ hasChanges: selectedActors.length > 0, isSubmitted: addition.isSuccess });
+  useFormExit({ hasChanges: selectedActors.length > 0, isSubmitted: addMutation.isSuccess });
 
   const addButton = (
     <Button
       label="Add"
       size="small"
       disabled={selectedActors.length === 0}
-      isLoading={addition.isPending}
-      onPress={() => addition.mutate()}
+      isLoading={addMutation.isPending}
+      onPress={() => addMutation.mutate()}
     />
   );
 

@@ -17,7 +17,9 @@ interface MemberRowProps {
 }
 
 export function MemberRow({ convoId, member, isViewerOwner }: MemberRowProps): ReactNode {
-  const removal = useConversationMutation((api, did: string) => removeMember(api, convoId, did));
+  const removeMutation = useConversationMutation((api, did: string) =>
+    removeMember(api, convoId, did),
+  );
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -26,7 +28,7 @@ export function MemberRow({ convoId, member, isViewerOwner }: MemberRowProps): R
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) removal.mutate(member.did);
+    if (isConfirmed) removeMutation.mutate(member.did);
   }
 
   const ownerLabel = (

@@ -20,22 +20,25 @@ import { useGroupNameForm } from './useGroupNameForm';
 export function NewGroupScreen(): ReactNode {
   const form = useGroupNameForm('');
   const [selectedActors, setSelectedActors] = useState<Actor[]>([]);
-  const creation = useConversationMutation(createGroup, showMemberErrorToast);
+  const createMutation = useConversationMutation(createGroup, showMemberErrorToast);
   const memberDids = selectedActors.map(({ did }) => did);
 
   const { isDirty } = useFormState({ control: form.control });
-  useFormExit({ hasChanges: isDirty || memberDids.length > 0, isSubmitted: creation.isSuccess });
+  useFormExit({
+    hasChanges: isDirty || memberDids.length > 0,
+    isSubmitted: createMutation.isSuccess,
+  });
   useEffect(() => {
-    if (creation.data) openConversation(creation.data);
-  }, [creation.data]);
+    if (createMutation.data) openConversation(createMutation.data);
+  }, [createMutation.data]);
 
   const createButton = (
     <Button
       label="Create"
       size="small"
       disabled={memberDids.length === 0}
-      isLoading={creation.isPending}
-      onPress={form.handleSubmit(({ name }) => creation.mutate({ name, memberDids }))}
+      isLoading={createMutation.isPending}
+      onPress={form.handleSubmit(({ name }) => createMutation.mutate({ name, memberDids }))}
     />
   );
 

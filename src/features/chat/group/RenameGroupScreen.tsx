@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { StackHeader } from '@/components/StackHeader';
 import { useFormExit } from '@/hooks/useFormExit';
+import { navigateBack } from '@/navigation/navigateBack';
 
 import { ChatScreenFrame } from '../ChatScreenFrame';
 import { useConversation } from '../useConversation';
@@ -16,15 +17,21 @@ import { useGroupNameForm } from './useGroupNameForm';
 
 export function RenameGroupScreen({ convoId }: { convoId: string }): ReactNode {
   const form = useGroupNameForm(useConversation(convoId).conversation?.name ?? '');
-  const renaming = useConversationMutation((api, body: GroupName) =>
+  const renameMutation = useConversationMutation((api, body: GroupName) =>
     renameGroup(api, convoId, body),
   );
   const { isDirty } = useFormState({ control: form.control });
-  useFormExit({ hasChanges: isDirty, isSubmitted: renaming.isSuccess });
+  useFormExit({ hasChanges: isDirty, isSubmitted: renameMutation.isSuccess });
 
-  const submitForm = form.handleSubmit((body) => renaming.mutate(body));
+  const submitForm = form.handleSubmit((body) => renameMutation.mutate(body));
   const saveButton = (
-    <Button label="Save" size="small" isLoading={renaming.isPending} onPress={submitForm} />
+    <Button
+      label="Save"
+      size="small"
+      disabled={!isDirty}
+      isLoading={renameMutation.isPending}
+      onPress={submitForm}
+    />
   );
 
   return (
@@ -36,7 +43,7 @@ export function RenameGroupScreen({ convoId }: { convoId: string }): ReactNode {
           name="name"
           label="Group name"
           enterKeyHint="done"
-          onSubmitEditing={submitForm}
+          onSubmitEditing={isDirty ? submitForm : navigateBack}
         />
       </View>
     </ChatScreenFrame>

@@ -7,20 +7,15 @@ import { View } from 'react-native';
 import type { Conversation } from '@/api/generated/types.gen';
 import { PagedList } from '@/components/PagedList';
 
-import { openConversation } from '../chatRoutes';
 import { useConversationMenu } from '../useConversationMenu';
 import { ConversationListSkeleton } from './ConversationListSkeleton';
 import { ConversationRow } from './ConversationRow';
 import type { ConversationsState } from './useConversations';
 
-export interface ConversationSelectionProps {
+interface ConversationListProps extends ConversationsState {
   /** The chat that is open beside the list. */
   selectedConvoId?: string;
-  /** Defaults to opening the chat as a screen. */
-  onSelect?: (conversation: Conversation) => void;
-}
-
-interface ConversationListProps extends ConversationsState, ConversationSelectionProps {
+  onSelect: (conversation: Conversation) => void;
   header?: ReactElement;
   emptyState: ReactElement;
 }
@@ -29,7 +24,7 @@ export function ConversationList({
   query,
   conversations,
   selectedConvoId,
-  onSelect = openConversation,
+  onSelect,
   header,
   emptyState,
 }: ConversationListProps): ReactNode {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,14 +13,14 @@ function describeRequests(requestCount: number, hasMore: boolean): string {
   return requestCount === 1 ? '1 person wants to chat' : `${requestCount} people want to chat`;
 }
 
-export function RequestsRow(): ReactNode {
+export function RequestsRow({ onPress }: { onPress: () => void }): ReactNode {
   const { query, conversations } = useConversations('request');
   if (conversations.length === 0) return null;
 
   return (
     <Pressable
       feedback="highlight"
-      onPress={() => router.push('/messages/requests')}
+      onPress={onPress}
       className="flex-row items-center gap-3 px-4 py-2.5"
     >
       <Avatar uri={undefined} size={56} fallbackIcon="mail-unread-outline" />

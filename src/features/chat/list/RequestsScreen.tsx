@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 
+import { openConversation } from '../chatRoutes';
 import { ChatScreenFrame } from '../ChatScreenFrame';
 import { ConversationList } from './ConversationList';
 import { useConversations } from './useConversations';
@@ -20,6 +21,7 @@ export function RequestsScreen(): ReactNode {
     <ChatScreenFrame header={<StackHeader title="Requests" />}>
       <ConversationList
         {...requests}
+        onSelect={openConversation}
         header={requests.conversations.length > 0 ? hint : undefined}
         emptyState={
           <EmptyState

@@ -32,7 +32,7 @@ function showFailureMenu(scope: AccountScope, message: UnsentMessage): void {
     title: 'Message not sent',
     actions: [
       { label: 'Retry', icon: 'refresh', onPress: () => retryMessage(scope, message) },
-      ...buildCopyActions(message),
+      ...buildCopyActions(message.text),
       {
         label: 'Discard',
         icon: 'trash-outline',

@@ -1,10 +1,15 @@
 import type { ChatMessage } from '@/api/generated/types.gen';
 import { describeRecord, joinPhrases } from '@/features/posts/accessibility/describePost';
 import { formatQuantity } from '@/utils/formatCount';
-import { formatClockTime } from '@/utils/formatTime';
+import { formatClockTime, formatDay } from '@/utils/formatTime';
 
 import { countReactions } from './reactions';
 import { describeInvite } from '../invite/describeInvite';
+
+/** "Today, 9:32". */
+export function formatSentTime(sentAt: string, nowMs: number): string {
+  return `${formatDay(sentAt, nowMs)}, ${formatClockTime(sentAt)}`;
+}
 
 export function getSenderName({ senderDid, sender }: ChatMessage, viewerDid: string): string {
   return senderDid === viewerDid ? 'You' : (sender?.displayName ?? 'Someone');

@@ -12,6 +12,7 @@ import type { CustomActions } from '@/features/posts/accessibility/buildCustomAc
 import { openCollection } from '@/features/posts/actions/openCollection';
 import { getInviteRoute, getReportRoute, getThreadRoute } from '@/navigation/routes';
 import { getRealtimeConnection } from '@/realtime/connection';
+import { expandShortenedLinks } from '@/utils/expandShortenedLinks';
 
 import { recordDeletedMessage } from '../live/liveChanges';
 
@@ -33,7 +34,7 @@ async function deleteMessage(scope: AccountScope, reference: MessageReference): 
 }
 
 /** Empty for a message without text. */
-export function buildCopyActions({ text }: { text: string }): SheetAction[] {
+export function buildCopyActions(text: string): SheetAction[] {
   if (text === '') return [];
   return [
     {
@@ -58,7 +59,7 @@ export function buildMessageActions(
       router.push(getReportRoute({ type: 'message', did: message.senderDid, ...reference })),
   };
   return [
-    ...buildCopyActions(message),
+    ...buildCopyActions(expandShortenedLinks(message)),
     {
       label: 'Delete for me',
       icon: 'trash-outline',

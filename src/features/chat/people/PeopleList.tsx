@@ -18,6 +18,7 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { SearchField } from '@/components/SearchField';
 import { SectionLabel } from '@/components/SectionLabel';
 import { ActorListSkeleton } from '@/components/Skeleton';
+import { cleanPastedText, parseLink } from '@/navigation/parseLink';
 
 const SEARCH_DELAY_MS = 200;
 
@@ -27,6 +28,12 @@ interface PeopleListProps {
   renderHeader?: (searchText: string) => ReactNode;
   onSelect: (actor: Actor) => void;
   renderTrailing: (actor: Actor) => ReactNode;
+}
+
+/** A pasted profile link stands for its handle. */
+function getSearchPrefix(searchText: string): string {
+  const link = parseLink(searchText);
+  return link?.type === 'profile' ? link.actor : cleanPastedText(searchText);
 }
 
 function FollowedPeople(listProps: SharedListProps): ReactNode {
@@ -80,7 +87,7 @@ function MatchingPeople({ prefix, ...listProps }: SharedListProps & { prefix: st
 /** A search for people, which lists those whom the account follows while it is blank. */
 export function PeopleList({ renderHeader, onSelect, renderTrailing }: PeopleListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const [prefix] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const [prefix] = useDebounce(getSearchPrefix(searchText), SEARCH_DELAY_MS);
   const listProps: SharedListProps = {
     keyExtractor: (actor: Actor) => actor.did,
     renderItem: (actor) => (

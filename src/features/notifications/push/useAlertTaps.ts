@@ -23,7 +23,10 @@ export function useAlertTaps(): void {
 
     const account = getAccounts().find(({ did }) => did === alert.accountDid);
     if (!account) {
-      showToast({ message: "That alert is for an account that's signed out." });
+      showToast({
+        icon: 'alert-circle-outline',
+        message: "That alert is for an account that's signed out.",
+      });
       return;
     }
 

@@ -53,7 +53,8 @@ export function useStoreRequest(): StoreRequest {
       }
       const outcome = getOutcome(result);
       const message = MESSAGES[action][outcome];
-      if (outcome === 'granted' || outcome === 'cancelled') showToast({ message });
+      if (outcome === 'granted') showToast({ message });
+      else if (outcome === 'cancelled') showToast({ icon: 'close-circle-outline', message });
       else setErrorMessage(message);
     },
     onError: (_error, action) => setErrorMessage(MESSAGES[action].failed),
