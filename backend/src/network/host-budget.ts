@@ -1,5 +1,7 @@
 /** Bounds the effect of a wrong header or clock. A PDS's window is 5 minutes. */
-const MAX_WINDOW_MS = 300_000;
+const MAX_WINDOW_MS = 301_000;
+/** A PDS rounds `RateLimit-Reset` down to seconds. */
+const RESET_PRECISION_MS = 1000;
 /** Below this fraction of the limit, background requests are spread over the rest of the window. */
 const BACKGROUND_THROTTLE_FRACTION = 0.6;
 /** Only foreground requests may use this last fraction of the limit. */
@@ -35,7 +37,7 @@ export function parseHostBudget(
 
   const resetSeconds = parseIntegerHeader(headers, 'ratelimit-reset');
   const retryAt = isRefused ? parseRetryTime(headers, now) : undefined;
-  const resetAt = retryAt ?? (resetSeconds && resetSeconds * 1000);
+  const resetAt = retryAt ?? (resetSeconds && resetSeconds * 1000 + RESET_PRECISION_MS);
   if (!resetAt) return undefined;
 
   return {
@@ -43,6 +45,14 @@ export function parseHostBudget(
     remaining: remaining ?? 0,
     resetAt: Math.min(resetAt, now + MAX_WINDOW_MS),
   };
+}
+
+/** Responses arrive out of order, so a later one cannot raise the count of the same window. */
+export function mergeBudgets(previous: HostBudget | undefined, reported: HostBudget): HostBudget {
+  if (!previous || Math.abs(reported.resetAt - previous.resetAt) > RESET_PRECISION_MS) {
+    return reported;
+  }
+  return { ...previous, ...reported, remaining: Math.min(previous.remaining, reported.remaining) };
 }
 
 /** Deducts one request from `budget`. Returns the milliseconds to wait before sending it. */

@@ -35,10 +35,8 @@ export function createNetwork(config: Config, transport: Transport): Network {
     const { isBackground = false, ...limits } = options;
     return async (path, init) => {
       const url = new URL(path, serviceUrl);
-      await rateLimiter.acquire(url, isBackground);
-      const response = await guardedFetch(url, { ...init, ...limits });
-      rateLimiter.recordResponse(url, init.method, response);
-      return response;
+      const request = { url, method: init.method, isBackground };
+      return rateLimiter.sendRequest(request, () => guardedFetch(url, { ...init, ...limits }));
     };
   }
 
