@@ -20,6 +20,7 @@ const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
 export function buildExpressApp(app: AppContext): Express {
   const operations = listOperations(apiModules);
   const rateLimiters = createRateLimiters(app.config.rateLimits);
+  const parseJsonBody = express.json({ limit: MAX_JSON_BODY_BYTES });
   const expressApp = express();
 
   expressApp.set('trust proxy', app.config.trustedProxyCount);
@@ -39,10 +40,9 @@ export function buildExpressApp(app: AppContext): Express {
   );
 
   for (const { method, routePath } of operations.filter(({ isPublic }) => isPublic)) {
-    expressApp[method](routePath, rateLimiters.anonymous);
+    expressApp[method](routePath, rateLimiters.anonymous, parseJsonBody);
   }
   expressApp.post('/session', rateLimiters.failedSignIn);
-  expressApp.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
   expressApp.use(apiModules.flatMap(({ publicRouter }) => publicRouter ?? []));
 
   // Limited to the documented paths, so that an unknown path answers 404 rather than 401.
@@ -50,6 +50,7 @@ export function buildExpressApp(app: AppContext): Express {
     operations.filter(({ isPublic }) => !isPublic).map(({ routePath }) => routePath),
     requireAccessToken,
     rateLimiters.account,
+    parseJsonBody,
     ...apiModules.flatMap(({ router }) => router ?? []),
   );
 

@@ -4,7 +4,12 @@ import path from 'node:path';
 import { Sequelize } from 'sequelize';
 
 const OWNER_ONLY_MODE = 0o700;
-const PRAGMAS = ['busy_timeout = 5000', 'journal_mode = WAL', 'synchronous = NORMAL'];
+const PRAGMAS = [
+  'busy_timeout = 5000',
+  'journal_mode = WAL',
+  'synchronous = NORMAL',
+  'secure_delete = ON',
+];
 
 /**
  * Statements share one connection. Sequelize opens another for each transaction, without these

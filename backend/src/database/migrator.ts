@@ -13,15 +13,7 @@ async function applyMigration(database: Sequelize, fileName: string): Promise<vo
   const fileUrl = pathToFileURL(path.join(MIGRATIONS_DIRECTORY, fileName));
   const migration = migrationSchema.parse(await import(fileUrl.href));
 
-  // Plain statements keep the transaction on the shared connection, which the migration uses.
-  await database.query('BEGIN');
-  try {
-    await migration.up(database.getQueryInterface());
-    await database.query('COMMIT');
-  } catch (error) {
-    await database.query('ROLLBACK');
-    throw error;
-  }
+  await migration.up(database.getQueryInterface());
 }
 
 /** Applies the pending files of `migrations/` in name order. Returns their names. */
@@ -38,6 +30,16 @@ export async function migrateDatabase(database: Sequelize): Promise<string[]> {
     storage: new SequelizeStorage({ sequelize: database }),
     logger: undefined,
   });
-  const migrations = await umzug.up();
-  return migrations.map(({ name }) => name);
+
+  // Plain statements keep the transaction on the shared connection, so that it covers both a
+  // migration and the record that it has been applied.
+  await database.query('BEGIN');
+  try {
+    const migrations = await umzug.up();
+    await database.query('COMMIT');
+    return migrations.map(({ name }) => name);
+  } catch (error) {
+    await database.query('ROLLBACK');
+    throw error;
+  }
 }

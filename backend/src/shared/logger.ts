@@ -1,4 +1,4 @@
-import { XrpcError } from '@atproto/lex';
+import { LexError } from '@atproto/lex';
 import { pino } from 'pino';
 import type { DestinationStream, LevelWithSilent, Logger } from 'pino';
 
@@ -7,10 +7,9 @@ function serializeError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) return { type: typeof error };
 
   const cause = error.cause === undefined ? undefined : serializeError(error.cause);
-  if (error instanceof XrpcError) {
-    // The message comes from the remote server and can repeat the user's input.
-    return { type: error.name, error: error.error, cause };
-  }
+  // These messages can quote the user's input or a response, which holds posts, messages or tokens.
+  if (error instanceof LexError) return { type: error.name, error: error.error, cause };
+  if (error instanceof SyntaxError) return { type: error.name };
   return { type: error.name, message: error.message, stack: error.stack, cause };
 }
 

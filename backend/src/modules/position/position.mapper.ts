@@ -1,7 +1,9 @@
+import type { InferAttributes } from 'sequelize';
+
 import type { PositionModel } from './position.model.js';
 import type { Position } from './position.validation.js';
 
-export function mapPosition(row: PositionModel): Position {
+export function mapPosition(row: InferAttributes<PositionModel>): Position {
   return {
     postUri: row.postUri,
     reposterDid: row.reposterDid ?? undefined,

@@ -29,10 +29,17 @@ export async function savePosition(
     updatedAt,
   };
 
-  // Each statement is atomic, so concurrent writes converge without a transaction.
-  await PositionModel.bulkCreate([{ ...key, ...values }], { ignoreDuplicates: true });
-  await PositionModel.update(values, { where: { ...key, updatedAt: { [Op.lt]: updatedAt } } });
+  async function replaceEarlierRow(): Promise<boolean> {
+    const where = { ...key, updatedAt: { [Op.lt]: updatedAt } };
+    const [updatedCount] = await PositionModel.update(values, { where, validate: false });
+    return updatedCount > 0;
+  }
 
+  if (await replaceEarlierRow()) return mapPosition({ ...key, ...values });
+
+  // Each statement is atomic, so concurrent first writes converge without a transaction.
+  await PositionModel.bulkCreate([{ ...key, ...values }], { ignoreDuplicates: true });
+  await replaceEarlierRow();
   return mapPosition(await PositionModel.findOne({ where: key, rejectOnEmpty: true }));
 }
 
