@@ -1,5 +1,7 @@
 import type { InferInput, Schema } from '@atproto/lex';
 
+import { matchesLexicon } from './lexicon-matching.js';
+
 const MAX_EMPTY_PAGE_COUNT = 5;
 
 /**
@@ -18,7 +20,7 @@ export function selectValidItems<ItemSchema extends Schema>(
   schema: ItemSchema,
   items: readonly unknown[],
 ): InferInput<ItemSchema>[] {
-  return items.filter((item) => schema.matches(item, { strict: false }));
+  return items.filter((item) => matchesLexicon(schema, item));
 }
 
 /**

@@ -4,43 +4,44 @@ import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 
 import type { AccountContext } from '../shared/context.js';
-import { LENIENT_RESPONSE, selectValidItems } from './lenient-page.js';
+import { SingleFlight } from '../shared/single-flight.js';
+import { callLeniently } from './lenient-call.js';
+import { selectValidItems } from './lexicon-matching.js';
 
 export type Preferences = app.bsky.actor.defs.Preferences;
 
 /** The longest delay before a change made in another app applies. */
-const CACHE_TTL_MS = 30_000;
+export const PREFERENCES_TTL_MS = 30_000;
 const MAX_CACHED_ACCOUNT_COUNT = 1000;
 
-const cacheByDid = new LRUCache<string, Promise<Preferences>>({
+interface CacheEntry {
+  preferences?: Preferences;
+  /** By context: a poller's read can wait for minutes, and another session's can be revoked. */
+  reads: SingleFlight<AccountContext, Preferences>;
+}
+
+const cacheByDid = new LRUCache<string, CacheEntry>({
   max: MAX_CACHED_ACCOUNT_COUNT,
-  ttl: CACHE_TTL_MS,
+  ttl: PREFERENCES_TTL_MS,
+  ttlAutopurge: true,
+  memoMethod: () => ({ reads: new SingleFlight() }),
 });
 const writeQueuesByDid = new Map<string, PQueue>();
 
 /** Reads every entry from the PDS as stored, including unknown types and fields. */
 export async function readPreferences(account: AccountContext): Promise<Preferences> {
-  const { preferences } = await account.client.call(
-    app.bsky.actor.getPreferences,
-    {},
-    { ...LENIENT_RESPONSE, service: null },
-  );
+  const { preferences } = await callLeniently(account.client, app.bsky.actor.getPreferences, {
+    service: null,
+    keepsMalformedItems: true,
+  });
   return preferences;
 }
 
-/** Resolves to the same array until `CACHE_TTL_MS` elapses or `updatePreferences` runs. */
+/** Resolves to the same array until `PREFERENCES_TTL_MS` elapses or `updatePreferences` runs. */
 export async function readCachedPreferences(account: AccountContext): Promise<Preferences> {
-  const cachedRead = cacheByDid.get(account.did);
-  if (cachedRead) return cachedRead;
-
-  const read = readPreferences(account);
-  cacheByDid.set(account.did, read);
-  try {
-    return await read;
-  } catch (error) {
-    cacheByDid.delete(account.did);
-    throw error;
-  }
+  const entry = cacheByDid.memo(account.did);
+  entry.preferences ??= await entry.reads.run(account, () => readPreferences(account));
+  return entry.preferences;
 }
 
 export function clearCachedPreferences(did: string): void {

@@ -1,11 +1,8 @@
 import type { AtUriString, CidString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
-import {
-  LENIENT_RESPONSE,
-  readNonEmptyPage,
-  selectValidItems,
-} from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
+import { readNonEmptyPage } from '../../network/lenient-page.js';
 import type { AccountContext } from '../../shared/context.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
 import { mapBookmark } from './bookmark.mapper.js';
@@ -19,9 +16,11 @@ export async function listBookmarks(
 ): Promise<BookmarkPage> {
   const moderation = await loadModerationContext(account);
   return readNonEmptyPage(startCursor, async (cursor) => {
-    const page = await account.client.call(bookmark.getBookmarks, { cursor }, LENIENT_RESPONSE);
-    const views = selectValidItems(bookmark.defs.bookmarkView, page.bookmarks);
-    return { items: views.map((view) => mapBookmark(view, moderation)), cursor: page.cursor };
+    const page = await callLeniently(account.client, bookmark.getBookmarks, { params: { cursor } });
+    return {
+      items: page.bookmarks.map((view) => mapBookmark(view, moderation)),
+      cursor: page.cursor,
+    };
   });
 }
 

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { AppContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
+import { memoizeByApp } from '../../shared/memoize-by-app.js';
 import { compressImage, IMAGE_MIME_TYPES } from '../media/compress-image.js';
 import type { CompressedImage } from '../media/compress-image.js';
 import type { LinkEmbed } from '../post/media-embed.validation.js';
@@ -25,7 +26,9 @@ interface LinkCard {
 }
 
 /** Lets a post reuse the card that its author previewed. */
-const cardsByUrl = new LRUCache<string, LinkCard>({ max: 50, ttl: 10 * 60_000 });
+const getCardsByUrl = memoizeByApp(
+  () => new LRUCache<string, LinkCard>({ max: 50, ttl: 10 * 60_000, ttlAutopurge: true }),
+);
 
 async function readBodyPrefix(body: AsyncIterable<Uint8Array>): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
@@ -71,19 +74,20 @@ async function fetchLinkCard(app: AppContext, url: string): Promise<LinkCard | u
 
 /** Returns undefined if `url` is unreachable, not public, or not an HTML page. */
 export async function findLinkCard(app: AppContext, url: string): Promise<LinkCard | undefined> {
-  const cachedCard = cardsByUrl.get(url);
+  const cachedCard = getCardsByUrl(app).get(url);
   if (cachedCard) return cachedCard;
 
   const card = await fetchLinkCard(app, url).catch(() => undefined);
-  if (card) cardsByUrl.set(url, card);
+  if (card) getCardsByUrl(app).set(url, card);
   return card;
 }
 
 /** The thumbnail is a data URL, so that the device does not contact the linked site. */
 export async function previewLinkCard(app: AppContext, url: string): Promise<LinkEmbed> {
   const card = await findLinkCard(app, url);
-  if (!card)
+  if (!card) {
     throw new HttpError(422, 'LINK_CARD_UNAVAILABLE', 'url is not a reachable public HTML page');
+  }
 
   const { thumbnail, ...text } = card;
   const preview = thumbnail && (await compressImage(thumbnail.bytes, PREVIEW_SIDE_PX));

@@ -1,10 +1,11 @@
-import { isCidString } from '@atproto/lex';
 import { z } from 'zod';
+
+import { cidSchema } from '../../shared/common.validation.js';
 
 export const mediaBlobSchema = z
   .object({
     $type: z.literal('blob'),
-    ref: z.object({ $link: z.string().refine(isCidString, 'Expected a CID') }),
+    ref: z.object({ $link: cidSchema }),
     mimeType: z.string().max(100),
     size: z.int().positive(),
   })

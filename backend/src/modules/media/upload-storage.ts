@@ -7,6 +7,7 @@ import multer, { diskStorage, MulterError } from 'multer';
 
 import type { StopFunction } from '../../shared/api-module.js';
 import type { AppContext } from '../../shared/context.js';
+import { deleteDirectory } from '../../shared/data-directory.js';
 import { HttpError } from '../../shared/errors/http-error.js';
 import { getAppContext } from '../../shared/request-context.js';
 
@@ -60,7 +61,7 @@ export async function receiveFile<Result>(
 /** Starts with an empty directory, since a crash leaves the uploads in progress behind. */
 export async function prepareUploadDirectory(app: AppContext): Promise<StopFunction> {
   const directory = getUploadDirectory(app);
-  await rm(directory, { recursive: true, force: true });
+  await deleteDirectory(directory);
   await mkdir(directory, { recursive: true, mode: 0o700 });
   return () => undefined;
 }

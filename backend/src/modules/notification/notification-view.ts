@@ -1,7 +1,7 @@
 import { app } from '@bsky/sdk/lexicons';
 import { z } from 'zod';
 
-import { LENIENT_RESPONSE, selectValidItems } from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
 import type { Page } from '../../network/lenient-page.js';
 import type { AccountContext } from '../../shared/context.js';
 import { notificationReasonSchema } from './notification.validation.js';
@@ -19,12 +19,10 @@ export async function fetchNotificationViews(
   account: AccountContext,
   params: { cursor?: string; reasons?: NotificationReason[] },
 ): Promise<Page<NotificationView>> {
-  const { notifications, cursor } = await account.client.call(
-    listNotifications,
-    { ...params, limit: PAGE_SIZE },
-    LENIENT_RESPONSE,
-  );
-  return { items: selectValidItems(listNotifications.notification, notifications), cursor };
+  const { notifications, cursor } = await callLeniently(account.client, listNotifications, {
+    params: { ...params, limit: PAGE_SIZE },
+  });
+  return { items: notifications, cursor };
 }
 
 export function getReason(view: NotificationView): NotificationReason {

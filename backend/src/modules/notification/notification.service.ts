@@ -3,6 +3,7 @@ import { app } from '@bsky/sdk/lexicons';
 
 import { readNonEmptyPage } from '../../network/lenient-page.js';
 import { requestPoll } from '../../poller/poller.js';
+import { isInCollection } from '../../shared/at-uri.js';
 import type { AccountContext } from '../../shared/context.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
 import { fetchPosts } from '../post/fetch-posts.js';
@@ -21,7 +22,7 @@ export const UNREAD_COUNT_TASK_NAME = 'unreadNotificationCount';
 const MENTION_REASONS: NotificationReason[] = ['mention', 'reply', 'quote'];
 
 function isPostUri(uri: string | undefined): uri is string {
-  return uri?.includes(`/${app.bsky.feed.post.$type}/`) ?? false;
+  return uri !== undefined && isInCollection(uri, app.bsky.feed.post.$type);
 }
 
 /** Moderates `views` and adds their posts. A notification whose post cannot show is omitted. */

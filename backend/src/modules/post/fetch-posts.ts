@@ -3,8 +3,9 @@ import type { AtUriString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 import pMap from 'p-map';
 
-import { LENIENT_RESPONSE, selectValidItems } from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
 import type { AccountContext } from '../../shared/context.js';
+import { splitIntoBatches } from '../../shared/split-into-batches.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
 import type { ViewMode } from '../moderation/post-decision.js';
 import { mapPost } from './post.mapper.js';
@@ -18,15 +19,12 @@ export async function fetchPostViews(
   account: AccountContext,
   uris: AtUriString[],
 ): Promise<app.bsky.feed.defs.PostView[]> {
-  const batches = Array.from({ length: Math.ceil(uris.length / BATCH_SIZE) }, (_, index) =>
-    uris.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
   const responses = await pMap(
-    batches,
-    (batch) => account.client.call(app.bsky.feed.getPosts, { uris: batch }, LENIENT_RESPONSE),
+    splitIntoBatches(uris, BATCH_SIZE),
+    (batch) => callLeniently(account.client, app.bsky.feed.getPosts, { params: { uris: batch } }),
     { concurrency: BATCH_CONCURRENCY },
   );
-  return responses.flatMap(({ posts }) => selectValidItems(app.bsky.feed.defs.postView, posts));
+  return responses.flatMap(({ posts }) => posts);
 }
 
 /**

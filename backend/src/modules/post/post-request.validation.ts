@@ -1,7 +1,6 @@
-import { isCidString } from '@atproto/lex';
 import { z } from 'zod';
 
-import { atUriSchema } from '../../shared/common.validation.js';
+import { atUriSchema, cidSchema } from '../../shared/common.validation.js';
 
 const POST_URI_PATTERN = /^at:\/\/did:[^/]+\/app\.bsky\.feed\.post\/[\w.:~-]+$/;
 
@@ -12,9 +11,7 @@ export const postParamsSchema = z.object({
   ),
 });
 
-export const postVersionSchema = z
-  .object({ cid: z.string().refine(isCidString, 'Expected a CID') })
-  .meta({ id: 'PostVersion' });
+export const postVersionSchema = z.object({ cid: cidSchema }).meta({ id: 'PostVersion' });
 
 export const engagementParamsSchema = postParamsSchema.extend({
   engagementType: z.enum(['like', 'repost']),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { timestampSchema } from '../../shared/common.validation.js';
+import { buildPageSchema, timestampSchema } from '../../shared/common.validation.js';
 import { actorSchema } from '../actor/actor.validation.js';
 import { textSegmentSchema } from '../rich-text/rich-text.validation.js';
 import { mediaEmbedSchema, unknownEmbedSchema } from './media-embed.validation.js';
@@ -77,9 +77,7 @@ export const postSchema = z
   })
   .meta({ id: 'Post' });
 
-export const postPageSchema = z
-  .object({ items: z.array(postSchema), cursor: z.string().optional() })
-  .meta({ id: 'PostPage' });
+export const postPageSchema = buildPageSchema(postSchema).meta({ id: 'PostPage' });
 
 export type PostModeration = z.infer<typeof postModerationSchema>;
 export type PostContent = z.infer<typeof postContentSchema>;

@@ -2,18 +2,16 @@ import { cidForLex, toDatetimeString } from '@atproto/lex';
 import type { $Typed, AtUriString } from '@atproto/lex';
 import { app, com } from '@bsky/sdk/lexicons';
 import pMap from 'p-map';
-import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { AccountContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
 import { fetchPostReference } from '../post/fetch-post-reference.js';
-import { buildRichText } from '../rich-text/rich-text.service.js';
+import { assertTextFits, buildRichText } from '../rich-text/rich-text.service.js';
 import { buildEmbed } from './build-embed.js';
 import { buildGateRecords, resolveGateRules } from './interaction-settings.js';
 import type { NewPost, PublishRequest } from './publish.validation.js';
 
 const MAX_TEXT_GRAPHEMES = 300;
-const MAX_TEXT_BYTES = 3000;
 const POST_CONCURRENCY = 4;
 
 type PostContent = Pick<app.bsky.feed.post.Main, 'text' | 'facets' | 'embed' | 'labels'>;
@@ -23,16 +21,8 @@ export function buildPostUri(account: AccountContext, recordKey: string): AtUriS
   return `at://${account.did}/${app.bsky.feed.post.$type}/${recordKey}`;
 }
 
-function assertTextFits({ segments }: NewPost): void {
-  const text = segments.map((segment) => segment.text).join('');
-  if (Buffer.byteLength(text) > MAX_TEXT_BYTES || countGraphemes(text) > MAX_TEXT_GRAPHEMES) {
-    const message = `The text exceeds ${MAX_TEXT_GRAPHEMES} graphemes or ${MAX_TEXT_BYTES} bytes`;
-    throw new HttpError(400, 'TEXT_TOO_LONG', message);
-  }
-}
-
 async function buildPostContent(account: AccountContext, post: NewPost): Promise<PostContent> {
-  assertTextFits(post);
+  assertTextFits(post.segments, MAX_TEXT_GRAPHEMES);
   const [richText, embed] = await Promise.all([
     buildRichText(account, post.segments),
     buildEmbed(account, post),

@@ -2,6 +2,7 @@ import { Op } from 'sequelize';
 
 import type { AccountContext, AppContext } from '../../shared/context.js';
 import { memoizeByApp } from '../../shared/memoize-by-app.js';
+import { SingleFlight } from '../../shared/single-flight.js';
 import { deletePushDevice, listPushDevices } from './push-devices.js';
 import type { PushDevice } from './push-devices.js';
 import { postToWebhook } from './push-webhook.js';
@@ -15,7 +16,7 @@ const MAX_ALERT_AGE_MS = 24 * 60 * 60_000;
 /** Longer than `MAX_ALERT_AGE_MS`, so that an alert expires before the record of its delivery. */
 const DELIVERY_RETENTION_MS = 2 * MAX_ALERT_AGE_MS;
 
-const getPendingDeliveriesById = memoizeByApp(() => new Map<string, Promise<boolean>>());
+const getDeliveries = memoizeByApp(() => new SingleFlight<string, boolean>());
 
 /** Lists the account's devices that had the alert's category enabled when the event occurred. */
 export function listAlertRecipients(
@@ -58,15 +59,11 @@ function deliverAlert(
   device: PushDevice,
   alert: PushAlert,
 ): Promise<boolean> {
-  const pendingDeliveries = getPendingDeliveriesById(device.account.app);
+  const { account } = device;
   const payload = mapWebhookPayload(device, alert);
-  const delivery =
-    pendingDeliveries.get(payload.id) ??
-    deliverPayload(webhook, device.account, payload).finally(() =>
-      pendingDeliveries.delete(payload.id),
-    );
-  pendingDeliveries.set(payload.id, delivery);
-  return delivery;
+  return getDeliveries(account.app).run(payload.id, () =>
+    deliverPayload(webhook, account, payload),
+  );
 }
 
 /**
@@ -84,7 +81,7 @@ export async function sendPushAlert(account: AccountContext, alert: PushAlert): 
 }
 
 export async function waitForPendingDeliveries(app: AppContext): Promise<void> {
-  await Promise.all(getPendingDeliveriesById(app).values());
+  await getDeliveries(app).waitUntilIdle();
 }
 
 export async function deleteExpiredDeliveries(): Promise<void> {

@@ -1,7 +1,7 @@
 import { isDidString, isUriString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
-import { selectValidItems } from '../../network/lenient-page.js';
+import { selectValidItems } from '../../network/lexicon-matching.js';
 import { isHttpUrl } from './http-url.js';
 import type { TextSegment } from './rich-text.validation.js';
 
@@ -70,6 +70,10 @@ function buildFeature(segment: TextSegment): FacetFeature | undefined {
   return undefined;
 }
 
+export function joinSegments(segments: readonly TextSegment[]): string {
+  return segments.map((segment) => segment.text).join('');
+}
+
 /** Joins `segments`. A segment without a valid DID, link target or tag becomes plain text. */
 export function mapRichText(segments: readonly TextSegment[]): RichText {
   const facets: Facet[] = [];
@@ -84,6 +88,6 @@ export function mapRichText(segments: readonly TextSegment[]): RichText {
     byteStart = byteEnd;
   }
 
-  const text = segments.map((segment) => segment.text).join('');
+  const text = joinSegments(segments);
   return facets.length > 0 ? { text, facets } : { text };
 }

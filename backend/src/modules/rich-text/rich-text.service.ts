@@ -1,26 +1,18 @@
-import { isHandleString, XrpcResponseError } from '@atproto/lex';
-import { com } from '@bsky/sdk/lexicons';
 import pMap from 'p-map';
 
 import type { AccountContext } from '../../shared/context.js';
-import { stripBidiControls } from './bidi-controls.js';
-import { mapRichText } from './rich-text.mapper.js';
+import { HttpError } from '../../shared/errors/http-error.js';
+import { describeTextLimit, isWithinTextLimit } from '../../shared/limited-text.js';
+import { joinSegments, mapRichText } from './rich-text.mapper.js';
 import type { RichText } from './rich-text.mapper.js';
 import type { TextSegment } from './rich-text.validation.js';
 
 const RESOLUTION_CONCURRENCY = 5;
 
-async function resolveMention(account: AccountContext, text: string): Promise<string | undefined> {
-  const handle = stripBidiControls(text).normalize('NFKC').replace(/^@/, '').toLowerCase();
-  if (!isHandleString(handle)) return undefined;
-
-  const result = await account.client.xrpcSafe(com.atproto.identity.resolveHandle, {
-    params: { handle },
-    service: null,
-  });
-  if (result.success) return result.body.did;
-  if (result instanceof XrpcResponseError && result.status === 400) return undefined;
-  throw result;
+export function assertTextFits(segments: readonly TextSegment[], maxGraphemeCount: number): void {
+  if (!isWithinTextLimit(joinSegments(segments), maxGraphemeCount)) {
+    throw new HttpError(400, 'TEXT_TOO_LONG', describeTextLimit(maxGraphemeCount));
+  }
 }
 
 /**
@@ -35,7 +27,7 @@ export async function buildRichText(
     segments,
     async (segment) => {
       if (segment.type !== 'mention' || segment.did) return segment;
-      return { ...segment, did: await resolveMention(account, segment.text) };
+      return { ...segment, did: await account.app.network.resolveHandle(segment.text) };
     },
     { concurrency: RESOLUTION_CONCURRENCY },
   );

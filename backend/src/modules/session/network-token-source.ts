@@ -1,11 +1,12 @@
 import type { AccessTokenSource } from '../../network/authorized-fetch-handler.js';
 import { refreshNetworkSession } from '../../network/network-session.js';
 import type { AppContext } from '../../shared/context.js';
+import { SingleFlight } from '../../shared/single-flight.js';
 import { createRevokedError, endSession, readSession } from './session-store.js';
 import { encryptTokens } from './token-encryption.js';
 
 /** Keyed by session, because a poller can hold a token source that the cache has since replaced. */
-const pendingRenewals = new Map<string, Promise<string>>();
+const renewals = new SingleFlight<string, string>();
 
 async function renewStoredTokens(
   app: AppContext,
@@ -41,13 +42,9 @@ export function createNetworkTokenSource(
   let accessToken = initialToken;
 
   async function renewAccessToken(rejectedToken: string): Promise<string> {
-    const renewal =
-      pendingRenewals.get(sessionId) ??
-      renewStoredTokens(app, sessionId, rejectedToken).finally(() =>
-        pendingRenewals.delete(sessionId),
-      );
-    pendingRenewals.set(sessionId, renewal);
-    accessToken = await renewal;
+    accessToken = await renewals.run(sessionId, () =>
+      renewStoredTokens(app, sessionId, rejectedToken),
+    );
     return accessToken;
   }
 

@@ -2,7 +2,7 @@ import { Router } from 'express';
 
 import type { ApiModule } from '../../shared/api-module.js';
 import * as sessionController from './session.controller.js';
-import { startSessionExpiry } from './session.jobs.js';
+import { startSessionJobs } from './session.jobs.js';
 import { initSessionModel } from './session.model.js';
 import { sessionPaths } from './session.openapi.js';
 import { deleteAccountSessions } from './session.service.js';
@@ -19,6 +19,6 @@ export const sessionModule: ApiModule = {
   router,
   paths: sessionPaths,
   initModels: initSessionModel,
-  startJobs: startSessionExpiry,
+  startJobs: startSessionJobs,
   deleteAccountData: deleteAccountSessions,
 };
