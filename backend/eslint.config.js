@@ -14,7 +14,7 @@ const LAYER_MESSAGE = 'Imports run one way: routes, controller, service, then mo
 const LAYER_ZONES = [
   {
     target: 'src',
-    from: ['dev', 'interop', 'scripts', 'tests'],
+    from: ['benchmark', 'dev', 'interop', 'scripts', 'tests'],
     message: 'The release is built from src/ alone.',
   },
   {
@@ -83,7 +83,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['{src,dev,scripts}/**/*.ts'],
+    files: ['{src,dev,scripts,benchmark}/**/*.ts'],
     ignores: ['**/*.test.ts'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

@@ -7,7 +7,7 @@ import getPort from 'get-port';
 import supertest from 'supertest';
 import { afterAll } from 'vitest';
 
-import { buildNetworkEnvironment } from '../../dev/network-environment.js';
+import { buildLoopbackEnvironment } from '../../dev/loopback-environment.js';
 import { parseConfig } from '../../src/config/config.js';
 import { createLogger } from '../../src/shared/logger.js';
 import { startServer } from '../../src/start-server.js';
@@ -35,16 +35,7 @@ const logger = createLogger('info', { write: recordLogLine });
 
 function startBackend({ environment = {}, transport = network.fetch } = {}) {
   const config = parseConfig({
-    ...buildNetworkEnvironment(network.settings),
-    HOST,
-    PORT: String(port),
-    PUBLIC_URL: backendUrl,
-    DATA_DIRECTORY: dataDirectory,
-    TRUST_PROXY: '0',
-    TOKEN_SECRET: 't'.repeat(32),
-    ENCRYPTION_SECRET: 'e'.repeat(32),
-    ACCOUNT_REQUESTS_PER_MINUTE: '100000',
-    FAILED_SIGN_INS_PER_MINUTE: '100000',
+    ...buildLoopbackEnvironment({ settings: network.settings, port, dataDirectory }),
     ...environment,
   });
   return startServer({ config, transport, logger });
