@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { buildPageSchema } from '../../shared/common.validation.js';
+
 export const actorSchema = z
   .object({
     did: z.string(),
@@ -24,9 +26,7 @@ export const actorSummarySchema = z
   .object({ ...actorSchema.shape, description: z.string(), relationship: relationshipSchema })
   .meta({ id: 'ActorSummary' });
 
-export const actorPageSchema = z
-  .object({ items: z.array(actorSummarySchema), cursor: z.string().optional() })
-  .meta({ id: 'ActorPage' });
+export const actorPageSchema = buildPageSchema(actorSummarySchema).meta({ id: 'ActorPage' });
 
 export type Actor = z.infer<typeof actorSchema>;
 export type Relationship = z.infer<typeof relationshipSchema>;

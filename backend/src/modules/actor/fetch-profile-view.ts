@@ -1,6 +1,7 @@
 import type { AtIdentifierString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
+import { callLeniently } from '../../network/lenient-call.js';
 import type { AccountContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
 import { isXrpcResponseError } from '../../shared/errors/xrpc-error.js';
@@ -30,5 +31,7 @@ export function fetchProfileView(
   account: AccountContext,
   actor: AtIdentifierString,
 ): Promise<app.bsky.actor.defs.ProfileViewDetailed> {
-  return account.client.call(app.bsky.actor.getProfile, { actor }).catch(throwActorError);
+  return callLeniently(account.client, app.bsky.actor.getProfile, { params: { actor } }).catch(
+    throwActorError,
+  );
 }

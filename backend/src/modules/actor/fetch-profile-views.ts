@@ -2,7 +2,7 @@ import type { DidString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 import pMap from 'p-map';
 
-import { LENIENT_RESPONSE, selectValidItems } from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
 import type { AccountContext } from '../../shared/context.js';
 import { splitIntoBatches } from '../../shared/split-into-batches.js';
 
@@ -19,10 +19,8 @@ export async function fetchProfileViews(
 ): Promise<ProfileView[]> {
   const responses = await pMap(
     splitIntoBatches(dids, BATCH_SIZE),
-    (actors) => account.client.call(app.bsky.actor.getProfiles, { actors }, LENIENT_RESPONSE),
+    (actors) => callLeniently(account.client, app.bsky.actor.getProfiles, { params: { actors } }),
     { concurrency: BATCH_CONCURRENCY },
   );
-  return responses.flatMap(({ profiles }) =>
-    selectValidItems(app.bsky.actor.defs.profileViewDetailed, profiles),
-  );
+  return responses.flatMap(({ profiles }) => profiles);
 }

@@ -1,8 +1,7 @@
-import { app } from '@bsky/sdk/lexicons';
-
-import { readNonEmptyPage, selectValidItems } from '../../network/lenient-page.js';
+import { readNonEmptyPage } from '../../network/lenient-page.js';
 import type { Page } from '../../network/lenient-page.js';
 import type { AccountContext } from '../../shared/context.js';
+import type { ProfileView } from '../moderation/actor-decision.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
 import { mapActorSummaries, mapActorSummary } from './actor.mapper.js';
 import type { ActorPage } from './actor.validation.js';
@@ -11,8 +10,7 @@ const PAGE_SIZE = 50;
 
 interface ActorPageRequest {
   cursor: string | undefined;
-  /** Resolves to unvalidated `app.bsky.actor.defs#profileView` items. */
-  fetchPage: (paging: { cursor: string | undefined; limit: number }) => Promise<Page<unknown>>;
+  fetchPage: (paging: { cursor: string | undefined; limit: number }) => Promise<Page<ProfileView>>;
   /** Keeps blocked accounts and accounts that a label hides. */
   includesUnlisted?: boolean;
 }
@@ -23,11 +21,13 @@ export async function readActorPage(
 ): Promise<ActorPage> {
   const moderation = await loadModerationContext(account);
   return readNonEmptyPage(cursor, async (pageCursor) => {
-    const page = await fetchPage({ cursor: pageCursor, limit: PAGE_SIZE });
-    const views = selectValidItems(app.bsky.actor.defs.profileView, page.items);
+    const { items: views, cursor: nextCursor } = await fetchPage({
+      cursor: pageCursor,
+      limit: PAGE_SIZE,
+    });
     const items = includesUnlisted
       ? views.map((view) => mapActorSummary(view, moderation))
       : mapActorSummaries(views, moderation);
-    return { items, cursor: page.cursor };
+    return { items, cursor: nextCursor };
   });
 }

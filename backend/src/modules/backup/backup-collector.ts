@@ -4,7 +4,7 @@ import { lexStringify } from '@atproto/lex';
 import type { LexValue } from '@atproto/lex';
 import { app, chat, com } from '@bsky/sdk/lexicons';
 
-import { LENIENT_RESPONSE } from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
 import type { Page } from '../../network/lenient-page.js';
 import { readPreferences } from '../../network/preferences.js';
 import { toHttpError } from '../../shared/errors/to-http-error.js';
@@ -57,11 +57,17 @@ async function collectRepostMutes({ account, writer }: BackupJob): Promise<void>
 function collectPosts(job: BackupJob): Promise<void> {
   const { client, did } = job.account;
   return collectList(job, POSTS_FILE_NAME, async (cursor) => {
-    const page = await client.call(
-      com.atproto.repo.listRecords,
-      { repo: did, collection: app.bsky.feed.post.$type, limit: PAGE_SIZE, cursor },
-      { ...LENIENT_RESPONSE, service: null },
-    );
+    const params = {
+      repo: did,
+      collection: app.bsky.feed.post.$type,
+      limit: PAGE_SIZE,
+      cursor,
+    } as const;
+    const page = await callLeniently(client, com.atproto.repo.listRecords, {
+      params,
+      service: null,
+      keepsMalformedItems: true,
+    });
     return { items: page.records, cursor: page.cursor };
   });
 }
@@ -69,11 +75,10 @@ function collectPosts(job: BackupJob): Promise<void> {
 function collectBookmarks(job: BackupJob, fileName: string): Promise<void> {
   return collectList(job, fileName, async (cursor) => {
     const params = { limit: PAGE_SIZE, cursor };
-    const page = await job.account.client.call(
-      app.bsky.bookmark.getBookmarks,
+    const page = await callLeniently(job.account.client, app.bsky.bookmark.getBookmarks, {
       params,
-      LENIENT_RESPONSE,
-    );
+      keepsMalformedItems: true,
+    });
     return { items: page.bookmarks, cursor: page.cursor };
   });
 }
@@ -81,7 +86,10 @@ function collectBookmarks(job: BackupJob, fileName: string): Promise<void> {
 function collectMutes(job: BackupJob, fileName: string): Promise<void> {
   return collectList(job, fileName, async (cursor) => {
     const params = { limit: PAGE_SIZE, cursor };
-    const page = await job.account.client.call(app.bsky.graph.getMutes, params, LENIENT_RESPONSE);
+    const page = await callLeniently(job.account.client, app.bsky.graph.getMutes, {
+      params,
+      keepsMalformedItems: true,
+    });
     return { items: page.mutes, cursor: page.cursor };
   });
 }

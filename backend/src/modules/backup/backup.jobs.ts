@@ -1,12 +1,11 @@
 import type { StopFunction } from '../../shared/api-module.js';
 import type { AppContext } from '../../shared/context.js';
 import { deleteOrphanDirectories } from '../../shared/data-directory.js';
+import { startExpiryJob } from '../../shared/expiry-job.js';
 import { getBackupsDirectory } from './backup-files.js';
 import { cancelAllBackupRuns } from './backup-runner.js';
 import { BackupModel } from './backup.model.js';
 import { deleteExpiredBackups } from './backup.service.js';
-
-const EXPIRY_INTERVAL_MS = 10 * 60_000;
 
 /** Fails the backups that a killed process was collecting, and deletes their files. */
 async function discardInterruptedBackups(app: AppContext): Promise<void> {
@@ -17,12 +16,7 @@ async function discardInterruptedBackups(app: AppContext): Promise<void> {
 
 export async function startBackupJobs(app: AppContext): Promise<StopFunction> {
   await discardInterruptedBackups(app);
-  await deleteExpiredBackups(app);
-  const timer = setInterval(() => {
-    deleteExpiredBackups(app).catch((error: unknown) => {
-      app.logger.error({ err: error }, 'Failed to delete expired backups');
-    });
-  }, EXPIRY_INTERVAL_MS);
+  const timer = await startExpiryJob(app, deleteExpiredBackups);
 
   return () => {
     clearInterval(timer);

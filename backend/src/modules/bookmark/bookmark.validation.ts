@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { buildPageSchema } from '../../shared/common.validation.js';
 import { postSchema } from '../post/post.validation.js';
 
 const bookmarkSchema = z
@@ -10,9 +11,7 @@ const bookmarkSchema = z
   })
   .meta({ id: 'Bookmark' });
 
-export const bookmarkPageSchema = z
-  .object({ items: z.array(bookmarkSchema), cursor: z.string().optional() })
-  .meta({ id: 'BookmarkPage' });
+export const bookmarkPageSchema = buildPageSchema(bookmarkSchema).meta({ id: 'BookmarkPage' });
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 export type BookmarkPage = z.infer<typeof bookmarkPageSchema>;

@@ -1,6 +1,5 @@
-import { buildItemKey } from '../feed/feed.mapper.js';
 import type { ScanState, TimelinePoint } from '../feed/timeline/timeline-cursor.js';
-import { findIndexAtOrBelow } from '../feed/timeline/timeline-point.js';
+import { buildPositionPoint, findIndexAtOrBelow } from '../feed/timeline/timeline-point.js';
 import { TimelineScan } from '../feed/timeline/timeline-scan.js';
 import type { TimelineReader } from '../feed/timeline/timeline-scan.js';
 import { mapBacklogEntry } from './backlog-entry.js';
@@ -26,10 +25,7 @@ export interface Backlog {
 
 function getTarget(position: CatchUpInput['position'], nowMs: number): TimelinePoint {
   if (!position) return { sortedAt: new Date(nowMs - DEFAULT_SPAN_MS).toISOString() };
-  return {
-    itemKey: buildItemKey(position.postUri, position.reposterDid),
-    sortedAt: new Date(position.sortedAt).toISOString(),
-  };
+  return buildPositionPoint(position);
 }
 
 export function createBacklog(position: CatchUpInput['position'], nowMs: number): Backlog {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { didSchema, timestampSchema } from '../../shared/common.validation.js';
+import { buildPageSchema, didSchema, timestampSchema } from '../../shared/common.validation.js';
 import { actorSchema } from '../actor/actor.validation.js';
 import { feedItemSchema } from '../feed/feed.validation.js';
 import { positionSchema } from '../position/position.validation.js';
@@ -71,9 +71,9 @@ export const catchUpSchema = z
   })
   .meta({ id: 'CatchUp' });
 
-export const catchUpItemPageSchema = z
-  .object({ items: z.array(feedItemSchema), cursor: z.string().optional() })
-  .meta({ id: 'CatchUpItemPage' });
+export const catchUpItemPageSchema = buildPageSchema(feedItemSchema).meta({
+  id: 'CatchUpItemPage',
+});
 
 export type CatchUpInput = z.infer<typeof catchUpInputSchema>;
 export type CatchUpItemsQuery = z.infer<typeof catchUpItemsQuerySchema>;

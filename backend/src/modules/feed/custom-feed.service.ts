@@ -1,17 +1,19 @@
-import { asAtUriString, XrpcResponseError } from '@atproto/lex';
+import { asAtUriString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
-import {
-  LENIENT_RESPONSE,
-  readNonEmptyPage,
-  selectValidItems,
-} from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
+import { readNonEmptyPage } from '../../network/lenient-page.js';
+import { isInCollection } from '../../shared/at-uri.js';
 import type { AccountContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
+import { isXrpcResponseError } from '../../shared/errors/xrpc-error.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
 import { isMutedRepost } from './feed-filter.js';
 import { mapFeedItem } from './feed.mapper.js';
+import type { FeedItemView } from './feed.mapper.js';
 import type { FeedPage } from './feed.validation.js';
+
+const { getFeed, getListFeed } = app.bsky.feed;
 
 const PAGE_SIZE = 50;
 
@@ -25,18 +27,17 @@ interface CustomFeedRequest {
 async function fetchNetworkPage(
   { client }: AccountContext,
   { feedUri, cursor, acceptLanguage }: CustomFeedRequest,
-): Promise<{ feed: unknown[]; cursor?: string }> {
+): Promise<{ feed: FeedItemView[]; cursor?: string }> {
   const uri = asAtUriString(feedUri);
   const paging = { cursor, limit: PAGE_SIZE };
   const headers = acceptLanguage ? { 'Accept-Language': acceptLanguage } : undefined;
-  const options = { ...LENIENT_RESPONSE, headers };
 
   try {
-    return uri.includes(`/${app.bsky.graph.list.$type}/`)
-      ? await client.call(app.bsky.feed.getListFeed, { list: uri, ...paging }, options)
-      : await client.call(app.bsky.feed.getFeed, { feed: uri, ...paging }, options);
+    return isInCollection(uri, app.bsky.graph.list.$type)
+      ? await callLeniently(client, getListFeed, { params: { list: uri, ...paging }, headers })
+      : await callLeniently(client, getFeed, { params: { feed: uri, ...paging }, headers });
   } catch (error) {
-    if (!(error instanceof XrpcResponseError)) throw error;
+    if (!isXrpcResponseError(error)) throw error;
     // A generator's status passes through the network, so a 401 or 429 is not about the session.
     throw new HttpError(502, 'FEED_UNAVAILABLE', `The feed answered with status ${error.status}`);
   }
@@ -50,7 +51,7 @@ export async function readCustomFeedPage(
   const moderation = await loadModerationContext(account);
   const page = await readNonEmptyPage(request.cursor, async (cursor) => {
     const networkPage = await fetchNetworkPage(account, { ...request, cursor });
-    const items = selectValidItems(app.bsky.feed.defs.feedViewPost, networkPage.feed)
+    const items = networkPage.feed
       .filter((view) => !isMutedRepost(view))
       .flatMap((view) => mapFeedItem(view, moderation) ?? []);
     return { items, cursor: networkPage.cursor };

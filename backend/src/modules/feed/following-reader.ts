@@ -1,6 +1,6 @@
 import { app } from '@bsky/sdk/lexicons';
 
-import { LENIENT_RESPONSE, selectValidItems } from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
 import type { AccountContext } from '../../shared/context.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
 import { isEmbedViewMissing } from '../post/post.mapper.js';
@@ -48,13 +48,12 @@ export async function createFollowingReader(
   }
 
   return async (cursor) => {
-    const page = await account.client.call(
-      app.bsky.feed.getTimeline,
-      { cursor, limit: NETWORK_PAGE_SIZE },
-      LENIENT_RESPONSE,
+    const page = await callLeniently(account.client, app.bsky.feed.getTimeline, {
+      params: { cursor, limit: NETWORK_PAGE_SIZE },
+    });
+    const entries = filterUnindexedPosts(page.feed, account.did, cursor === undefined).map(
+      mapEntry,
     );
-    const views = selectValidItems(app.bsky.feed.defs.feedViewPost, page.feed);
-    const entries = filterUnindexedPosts(views, account.did, cursor === undefined).map(mapEntry);
     return { entries, cursor: page.cursor };
   };
 }

@@ -11,8 +11,9 @@ import type { Preferences } from '../../network/preferences.js';
 import type { AccountContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
 import { mapActor } from '../actor/actor.mapper.js';
+import { fetchLabelers } from './fetch-labelers.js';
 import { getLabelDescription, getLabelName } from './label-name.js';
-import { fetchLabelers, loadModerationContext } from './moderation-context.js';
+import { loadModerationContext } from './moderation-context.js';
 import type { ContentFilterChange, ContentFilters, LabelFilter } from './moderation.validation.js';
 
 const { adultContentPref, contentLabelPref, declaredAgePref } = app.bsky.actor.defs;
@@ -45,7 +46,7 @@ export async function readContentFilters(account: AccountContext): Promise<Conte
   const { prefs, labelDefs = {} } = moderation.labelOptions;
   const definitions = [...GLOBAL_DEFINITIONS, ...Object.values(labelDefs).flat()];
   const labelerViews = await fetchLabelers(
-    account,
+    account.app,
     prefs.labelers.map(({ did }) => did),
   );
   return {

@@ -3,17 +3,19 @@ import { app } from '@bsky/sdk/lexicons';
 import { DEFAULT_LABEL_SETTINGS, interpretLabelValueDefinitions } from '@bsky/sdk/moderation';
 import type { LabelPreference, ModerationOpts } from '@bsky/sdk/moderation';
 
-import { LENIENT_RESPONSE, selectValidItems } from '../../network/lenient-page.js';
 import { readCachedPreferences, selectPreferences } from '../../network/preferences.js';
 import type { Preferences } from '../../network/preferences.js';
 import type { AccountContext } from '../../shared/context.js';
+import { fetchLabelers } from './fetch-labelers.js';
+import type { LabelerView } from './fetch-labelers.js';
 import { buildMutedWordRules } from './muted-word-matcher.js';
 import type { MutedWordRule } from './muted-word-matcher.js';
 
 const { adultContentPref, contentLabelPref, hiddenPostsPref, labelersPref, mutedWordsPref } =
   app.bsky.actor.defs;
 
-type LabelerView = app.bsky.labeler.defs.LabelerViewDetailed;
+/** The network's limit. */
+const MAX_SUBSCRIBED_LABELER_COUNT = 20;
 
 /** Everything about one account that moderation decisions depend on. */
 export interface ModerationContext {
@@ -78,18 +80,6 @@ export function buildModerationContext(sources: ModerationSources): ModerationCo
   };
 }
 
-export async function fetchLabelers(
-  account: AccountContext,
-  dids: DidString[],
-): Promise<LabelerView[]> {
-  const { views } = await account.client.call(
-    app.bsky.labeler.getServices,
-    { dids, detailed: true },
-    LENIENT_RESPONSE,
-  );
-  return selectValidItems(app.bsky.labeler.defs.labelerViewDetailed, views);
-}
-
 /**
  * Also subscribes `account.client` to the account's labelers. Await it before requesting the views
  * to moderate, or they lack those labelers' labels.
@@ -98,6 +88,7 @@ export async function loadModerationContext(account: AccountContext): Promise<Mo
   const preferences = await readCachedPreferences(account);
   const subscribedDids = selectPreferences(labelersPref, preferences)
     .flatMap((entry) => entry.labelers)
+    .slice(0, MAX_SUBSCRIBED_LABELER_COUNT)
     .map((labeler) => labeler.did);
   account.client.setLabelers(subscribedDids);
 
@@ -109,7 +100,7 @@ export async function loadModerationContext(account: AccountContext): Promise<Mo
     viewerDid: account.did,
     preferences,
     labelerDids,
-    labelerViews: await fetchLabelers(account, labelerDids),
+    labelerViews: await fetchLabelers(account.app, labelerDids),
   });
   contextsByPreferences.set(preferences, context);
   return context;

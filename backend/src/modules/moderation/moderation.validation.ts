@@ -1,7 +1,11 @@
-import { isCidString } from '@atproto/lex';
 import { z } from 'zod';
 
-import { atUriSchema, didSchema, timestampSchema } from '../../shared/common.validation.js';
+import {
+  atUriSchema,
+  cidSchema,
+  didSchema,
+  timestampSchema,
+} from '../../shared/common.validation.js';
 import { buildLimitedTextSchema } from '../../shared/limited-text.js';
 import { actorSchema } from '../actor/actor.validation.js';
 
@@ -66,7 +70,7 @@ const reportSubjectSchema = z
     z.object({
       type: z.literal('post'),
       uri: atUriSchema,
-      cid: z.string().refine(isCidString, 'Expected a CID'),
+      cid: cidSchema,
     }),
     z.object({ type: z.literal('account'), did: didSchema }),
     z.object({ type: z.literal('conversation'), ...conversationShape }),

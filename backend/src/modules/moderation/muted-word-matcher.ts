@@ -1,5 +1,7 @@
 import type { app } from '@bsky/sdk/lexicons';
 
+/** Any whitespace but a single space, which is the usual case and needs no replacing. */
+const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}\p{M}]/u;
 /** Scripts that put no space between words, and Hangul, which attaches particles to them. */
 const UNSPACED_SCRIPT_PATTERN =
@@ -24,7 +26,7 @@ export function normalizeText(text: string): string {
     .toLowerCase()
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/[‘’]/g, "'")
-    .replace(/\s+/g, ' ')
+    .replace(IRREGULAR_SPACE_PATTERN, ' ')
     .trim();
 }
 

@@ -1,9 +1,9 @@
 import { app } from '@bsky/sdk/lexicons';
-import { z } from 'zod';
 
 import { callLeniently } from '../../network/lenient-call.js';
 import type { Page } from '../../network/lenient-page.js';
 import type { AccountContext } from '../../shared/context.js';
+import { parseSubjectUri } from '../post/post-record.js';
 import { notificationReasonSchema } from './notification.validation.js';
 import type { NotificationReason } from './notification.validation.js';
 
@@ -12,8 +12,6 @@ const { listNotifications } = app.bsky.notification;
 export type NotificationView = app.bsky.notification.listNotifications.Notification;
 
 const PAGE_SIZE = 50;
-
-const recordSubjectSchema = z.object({ subject: z.object({ uri: z.string() }) });
 
 export async function fetchNotificationViews(
   account: AccountContext,
@@ -38,7 +36,7 @@ export function getSubjectUri(view: NotificationView): string | undefined {
     case 'like-via-repost':
     case 'repost-via-repost':
       // reasonSubject names the repost, not the post.
-      return recordSubjectSchema.safeParse(view.record).data?.subject.uri;
+      return parseSubjectUri(view.record);
     case 'mention':
     case 'reply':
     case 'quote':

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const referenceSchema = z.object({ uri: z.string() });
+const engagementRecordSchema = z.object({ subject: referenceSchema });
 
 /**
  * The fields that are read from an `app.bsky.feed.post` record. Unlike the lexicon, it has no size
@@ -20,6 +21,11 @@ export type PostRecord = z.infer<typeof postRecordSchema>;
 
 export function parsePostRecord(record: unknown): PostRecord | undefined {
   return postRecordSchema.safeParse(record).data;
+}
+
+/** Returns the URI of what a like or repost record refers to. */
+export function parseSubjectUri(record: unknown): string | undefined {
+  return engagementRecordSchema.safeParse(record).data?.subject.uri;
 }
 
 /** Returns the earlier of the two times in UTC. The author's clock sets `createdAt`. */

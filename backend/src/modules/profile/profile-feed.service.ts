@@ -1,12 +1,9 @@
 import type { DidString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
-import { z } from 'zod';
 
-import {
-  LENIENT_RESPONSE,
-  readNonEmptyPage,
-  selectValidItems,
-} from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
+import { readNonEmptyPage } from '../../network/lenient-page.js';
+import { isInCollection } from '../../shared/at-uri.js';
 import type { AccountContext } from '../../shared/context.js';
 import { fetchProfileView, throwActorError } from '../actor/fetch-profile-view.js';
 import { mapFeedItem } from '../feed/feed.mapper.js';
@@ -14,6 +11,7 @@ import type { FeedItem } from '../feed/feed.validation.js';
 import { isBlocked } from '../moderation/actor-decision.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
 import { fetchPosts } from '../post/fetch-posts.js';
+import { parseSubjectUri } from '../post/post-record.js';
 import type { ProfileFeedPage, ProfileFeedParams } from './profile.validation.js';
 
 /** One `getPosts` request hydrates this many likes. */
@@ -24,8 +22,6 @@ const AUTHOR_FEED_PARAMS = {
   replies: { filter: 'posts_and_replies_only', limit: 100 },
   media: { filter: 'posts_with_media', limit: 60 },
 } as const;
-
-const likeRecordSchema = z.object({ subject: z.object({ uri: z.string() }) });
 
 function isReply({ post, repostedBy }: FeedItem): boolean {
   return post.replyParentUri !== undefined && !repostedBy;
@@ -38,12 +34,10 @@ async function readAuthorPage(
   cursor: string | undefined,
 ): Promise<ProfileFeedPage> {
   const moderation = await loadModerationContext(account);
-  const page = await account.client.call(
-    app.bsky.feed.getAuthorFeed,
-    { ...AUTHOR_FEED_PARAMS[tab], actor: did, cursor },
-    LENIENT_RESPONSE,
-  );
-  const items = selectValidItems(app.bsky.feed.defs.feedViewPost, page.feed)
+  const page = await callLeniently(account.client, app.bsky.feed.getAuthorFeed, {
+    params: { ...AUTHOR_FEED_PARAMS[tab], actor: did, cursor },
+  });
+  const items = page.feed
     .flatMap((view) => mapFeedItem(view, moderation, 'direct') ?? [])
     .filter((item) => tab !== 'replies' || isReply(item));
   return { items, cursor: page.cursor };
@@ -62,8 +56,8 @@ async function readLikesPage(
 
   const uris = body.records
     .slice(0, LIKES_PAGE_SIZE)
-    .flatMap(({ value }) => likeRecordSchema.safeParse(value).data?.subject.uri ?? [])
-    .filter((uri) => uri.includes(`/${app.bsky.feed.post.$type}/`));
+    .flatMap(({ value }) => parseSubjectUri(value) ?? [])
+    .filter((uri) => isInCollection(uri, app.bsky.feed.post.$type));
   const posts = await fetchPosts(account, uris);
   return {
     items: posts.map((post) => ({ itemKey: post.uri, sortedAt: post.createdAt, post })),

@@ -1,7 +1,7 @@
 import type { AtIdentifierString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
-import { LENIENT_RESPONSE } from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
 import type { AccountContext } from '../../shared/context.js';
 import type { ActorPage } from '../actor/actor.validation.js';
 import { fetchProfileView, throwActorError } from '../actor/fetch-profile-view.js';
@@ -30,10 +30,10 @@ export function listConnections(
     fetchPage: async (paging) => {
       const params = { actor: did, ...paging };
       if (type === 'followers') {
-        const page = await account.client.call(getFollowers, params, LENIENT_RESPONSE);
+        const page = await callLeniently(account.client, getFollowers, { params });
         return { items: page.followers, cursor: page.cursor };
       }
-      const page = await account.client.call(getFollows, params, LENIENT_RESPONSE);
+      const page = await callLeniently(account.client, getFollows, { params });
       return { items: page.follows, cursor: page.cursor };
     },
   }).catch(throwActorError);

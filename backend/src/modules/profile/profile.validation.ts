@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { didSchema, handleOrDidSchema } from '../../shared/common.validation.js';
+import { buildPageSchema, didSchema, handleOrDidSchema } from '../../shared/common.validation.js';
 import { buildLimitedTextSchema } from '../../shared/limited-text.js';
 import { actorSummarySchema } from '../actor/actor.validation.js';
 import { feedItemSchema } from '../feed/feed.validation.js';
@@ -34,9 +34,9 @@ export const profileSchema = z
   })
   .meta({ id: 'Profile' });
 
-export const profileFeedPageSchema = z
-  .object({ items: z.array(feedItemSchema), cursor: z.string().optional() })
-  .meta({ id: 'ProfileFeedPage' });
+export const profileFeedPageSchema = buildPageSchema(feedItemSchema).meta({
+  id: 'ProfileFeedPage',
+});
 
 export const profileUpdateSchema = z
   .object({

@@ -1,6 +1,6 @@
 import { app } from '@bsky/sdk/lexicons';
 
-import { LENIENT_RESPONSE } from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
 import type { AccountContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
 import type { ActorPage, Relationship } from '../actor/actor.validation.js';
@@ -38,10 +38,10 @@ export function listRestrictedActors(
     includesUnlisted: true,
     fetchPage: async (paging) => {
       if (type === 'mute') {
-        const page = await account.client.call(getMutes, paging, LENIENT_RESPONSE);
+        const page = await callLeniently(account.client, getMutes, { params: paging });
         return { items: page.mutes, cursor: page.cursor };
       }
-      const page = await account.client.call(getBlocks, paging, LENIENT_RESPONSE);
+      const page = await callLeniently(account.client, getBlocks, { params: paging });
       return { items: page.blocks, cursor: page.cursor };
     },
   });

@@ -4,7 +4,7 @@ import { AtUri } from '@atproto/syntax';
 import { app } from '@bsky/sdk/lexicons';
 import pMap from 'p-map';
 
-import { LENIENT_RESPONSE, selectValidItems } from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
 import type { AccountContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
 import { isXrpcResponseError } from '../../shared/errors/xrpc-error.js';
@@ -22,19 +22,19 @@ async function fetchGeneratorViews(
   { client }: AccountContext,
   feeds: AtUriString[],
 ): Promise<FeedView[]> {
-  const response = await client.call(app.bsky.feed.getFeedGenerators, { feeds }, LENIENT_RESPONSE);
-  return selectValidItems(app.bsky.feed.defs.generatorView, response.feeds);
+  const response = await callLeniently(client, app.bsky.feed.getFeedGenerators, {
+    params: { feeds },
+  });
+  return response.feeds;
 }
 
 /** Returns no view for a deleted list, which the network reports with status 400. */
 async function fetchListViews({ client }: AccountContext, list: AtUriString): Promise<FeedView[]> {
   try {
-    const response = await client.call(
-      app.bsky.graph.getList,
-      { list, limit: 1 },
-      LENIENT_RESPONSE,
-    );
-    return selectValidItems(app.bsky.graph.defs.listView, [response.list]);
+    const response = await callLeniently(client, app.bsky.graph.getList, {
+      params: { list, limit: 1 },
+    });
+    return [response.list];
   } catch (error) {
     if (isXrpcResponseError(error) && error.status === 400) return [];
     throw error;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { app } from '@bsky/sdk/lexicons';
 
-import { selectValidItems } from '../../network/lenient-page.js';
+import { selectValidItems } from '../../network/lexicon-matching.js';
 import { readCachedPreferences, updatePreferences } from '../../network/preferences.js';
 import type { Preferences } from '../../network/preferences.js';
 import type { AccountContext } from '../../shared/context.js';

@@ -1,5 +1,6 @@
 import { app } from '@bsky/sdk/lexicons';
 
+import { isInCollection } from '../../shared/at-uri.js';
 import type { ModerationContext } from '../moderation/moderation-context.js';
 import { mapRecordEmbed } from '../post/record-embed.mapper.js';
 import type { FeedSummary } from './saved-feed.validation.js';
@@ -7,7 +8,7 @@ import type { FeedSummary } from './saved-feed.validation.js';
 export type FeedView = app.bsky.feed.defs.GeneratorView | app.bsky.graph.defs.ListView;
 
 export function getFeedKind(feedUri: string): FeedSummary['kind'] {
-  return feedUri.includes(`/${app.bsky.graph.list.$type}/`) ? 'list' : 'feed';
+  return isInCollection(feedUri, app.bsky.graph.list.$type) ? 'list' : 'feed';
 }
 
 /** Moderates a feed as its card in a post is moderated. Returns undefined if it must not show. */

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { app as lexicons } from '@bsky/sdk/lexicons';
 import { Op } from 'sequelize';
 
 import { createNetworkSession, deleteNetworkSession } from '../../network/network-session.js';
 import type { AccountContext, AppContext } from '../../shared/context.js';
 import { toHttpError } from '../../shared/errors/to-http-error.js';
 import { mapOwnActor } from '../actor/actor.mapper.js';
+import { fetchProfileView } from '../actor/fetch-profile-view.js';
 import { loadAccountContext } from './account-context.js';
 import { normalizeCredentials } from './credentials.js';
 import { createRevokedError, endSession, readSession } from './session-store.js';
@@ -21,16 +21,13 @@ const PROFILE_TIMEOUT_MS = 3000;
 /** Keeps the stored profile when the AppView fails, which must not fail a sign-in or a refresh. */
 async function updateActor(app: AppContext, session: SessionModel): Promise<void> {
   const account = await loadAccountContext(app, session.id);
-  const result = await account
-    .createClient({ timeoutMs: PROFILE_TIMEOUT_MS })
-    .xrpcSafe(lexicons.bsky.actor.getProfile, { params: { actor: account.did } });
-
-  if (result.success) {
-    await session.update({ actor: mapOwnActor({ ...result.body, did: account.did }) });
-  } else if (toHttpError(result).code === 'SESSION_REVOKED') {
-    throw result;
-  } else {
-    app.logger.warn({ err: result }, "Failed to read the session's profile");
+  const client = account.createClient({ timeoutMs: PROFILE_TIMEOUT_MS });
+  try {
+    const view = await fetchProfileView({ ...account, client }, account.did);
+    await session.update({ actor: mapOwnActor({ ...view, did: account.did }) });
+  } catch (error) {
+    if (toHttpError(error).code === 'SESSION_REVOKED') throw error;
+    app.logger.warn({ err: error }, "Failed to read the session's profile");
   }
 }
 

@@ -1,7 +1,7 @@
 import { app } from '@bsky/sdk/lexicons';
 import { z } from 'zod';
 
-import { selectValidItems } from '../../network/lenient-page.js';
+import { matchesLexicon } from '../../network/lexicon-matching.js';
 import { isBlocked } from '../moderation/actor-decision.js';
 import type { ModerationContext } from '../moderation/moderation-context.js';
 import { mapPost } from '../post/post.mapper.js';
@@ -41,8 +41,8 @@ export function parseThreadNode(
     return { entry: { type: 'unavailable', uri: node.uri, reason } };
   }
 
-  const [view] = selectValidItems(postView, [node.post]);
-  if (!view) return undefined;
+  const view = node.post;
+  if (!matchesLexicon(postView, view)) return undefined;
 
   const { uri, author } = view;
   const post = mapPost(view, moderation, 'direct');

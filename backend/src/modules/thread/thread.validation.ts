@@ -1,13 +1,13 @@
+import { app } from '@bsky/sdk/lexicons';
 import { z } from 'zod';
 
+import { isInCollection } from '../../shared/at-uri.js';
 import { atUriSchema } from '../../shared/common.validation.js';
 import { postSchema } from '../post/post.validation.js';
 
-const POST_URI_PATTERN = /^at:\/\/[^/]+\/app\.bsky\.feed\.post\/[^/]+$/;
-
 export const threadParamsSchema = z.object({
   postUri: atUriSchema
-    .refine((uri) => POST_URI_PATTERN.test(uri), 'Expected the URI of a post')
+    .refine((uri) => isInCollection(uri, app.bsky.feed.post.$type), 'Expected the URI of a post')
     .describe('Its authority is a DID or a handle'),
 });
 

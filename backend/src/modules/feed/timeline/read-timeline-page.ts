@@ -1,5 +1,4 @@
 import { HttpError } from '../../../shared/errors/http-error.js';
-import { buildItemKey } from '../feed.mapper.js';
 import type { FeedPage, FeedQuery } from '../feed.validation.js';
 import { readNewerPage } from './newer-page.js';
 import { readOlderPage } from './older-page.js';
@@ -7,6 +6,7 @@ import { TOP_PAGE_REQUEST } from './page-builder.js';
 import { readPositionPage } from './position-page.js';
 import { decodeCursor } from './timeline-cursor.js';
 import type { TimelineRequest } from './timeline-cursor.js';
+import { buildPositionPoint } from './timeline-point.js';
 import type { TimelineReader } from './timeline-scan.js';
 
 function parseRequest(query: FeedQuery): TimelineRequest {
@@ -22,10 +22,7 @@ function parseRequest(query: FeedQuery): TimelineRequest {
     throw new HttpError(400, 'INVALID_REQUEST', 'A position requires both postUri and sortedAt');
   }
 
-  const position = {
-    itemKey: buildItemKey(postUri, reposterDid),
-    sortedAt: new Date(sortedAt).toISOString(),
-  };
+  const position = buildPositionPoint({ postUri, reposterDid, sortedAt });
   return { type: 'position', scan: scanFromTop, position };
 }
 

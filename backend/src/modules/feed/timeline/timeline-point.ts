@@ -1,8 +1,21 @@
+import type { Position } from '../../position/position.validation.js';
+import { buildItemKey } from '../feed.mapper.js';
 import type { FeedItem } from '../feed.validation.js';
 import type { TimelinePoint } from './timeline-cursor.js';
 
 export function getPoint(item: FeedItem | undefined): TimelinePoint | undefined {
   return item && { itemKey: item.itemKey, sortedAt: item.sortedAt };
+}
+
+export function buildPositionPoint({
+  postUri,
+  reposterDid,
+  sortedAt,
+}: Pick<Position, 'postUri' | 'reposterDid' | 'sortedAt'>): TimelinePoint {
+  return {
+    itemKey: buildItemKey(postUri, reposterDid),
+    sortedAt: new Date(sortedAt).toISOString(),
+  };
 }
 
 /** Returns the index of the item that `point` names. A later repost with its key does not match. */
