@@ -40,6 +40,11 @@ export async function callGroupEndpoints(client: ApiClient, workload: Workload):
   await client.call('GET /groups/:convoId/members', { params });
   await client.call('DELETE /groups/:convoId/members/:did', { params });
   await client.call('POST /groups/:convoId/invite-link', { params });
+  for (const decision of ['reject', 'approve']) {
+    workload.addJoinRequest(params.convoId, friendDid);
+    await client.call('GET /groups/:convoId/join-requests', { params });
+    await client.call(`POST /groups/:convoId/join-requests/:did/${decision}`, { params });
+  }
   await client.call('DELETE /groups/:convoId/invite-link', { params });
   await client.call('DELETE /conversations/:convoId', { params });
 }

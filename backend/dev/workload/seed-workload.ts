@@ -102,6 +102,12 @@ function seedInvite({ chat }: SeedTarget, ownerDid: DidString): string {
   return createJoinLink(chat, group, settings).code;
 }
 
+function addJoinRequest({ chat }: SeedTarget, convoId: string, did: string): void {
+  chat
+    .findConvo(convoId)
+    ?.group?.joinRequestTimesByDid.set(asStringFormat(did, 'did'), chat.getTime());
+}
+
 /** Seeds an account that has `scale` times the usual amount of everything. */
 export async function seedWorkload(target: SeedTarget, scale: number): Promise<Workload> {
   const { handle, did } = await createWorkloadAccount(target);
@@ -133,6 +139,7 @@ export async function seedWorkload(target: SeedTarget, scale: number): Promise<W
     feedUris: await seedPreferences(target, did, scale),
     convoId: seedDirectChat(target, friendDid, did, getSize('messageCount', scale)),
     inviteCode: seedInvite(target, friendDid),
+    addJoinRequest: (convoId, guestDid) => addJoinRequest(target, convoId, guestDid),
     photo: new Blob([await renderPhoto(getSize('photoPixelCount', scale))]),
     video: new Blob([await readFile(CLIP_PATH)]),
   };

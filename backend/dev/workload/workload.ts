@@ -49,6 +49,8 @@ export interface Workload {
   convoId: string;
   /** Of a group that the account can ask to join. */
   inviteCode: string;
+  /** Makes `did` ask to join the group `convoId`. */
+  addJoinRequest: (convoId: string, did: string) => void;
   webPageUrl: string;
   shortLinkCode: string;
   photo: Blob;

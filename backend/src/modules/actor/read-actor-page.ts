@@ -1,5 +1,5 @@
-import { readNonEmptyPage } from '../../network/lenient-page.js';
-import type { Page } from '../../network/lenient-page.js';
+import { readNonEmptyPage } from '../../network/paging.js';
+import type { Page } from '../../network/paging.js';
 import type { AccountContext } from '../../shared/context.js';
 import type { ProfileView } from '../moderation/actor-decision.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';

@@ -5,9 +5,9 @@ import type { LexValue } from '@atproto/lex';
 import { app, chat, com } from '@bsky/sdk/lexicons';
 
 import { callLeniently } from '../../network/lenient-call.js';
-import type { Page } from '../../network/lenient-page.js';
+import type { Page } from '../../network/paging.js';
 import { readPreferences } from '../../network/preferences.js';
-import { toHttpError } from '../../shared/errors/to-http-error.js';
+import { hasErrorCode } from '../../shared/errors/to-http-error.js';
 import { RepostMuteModel } from '../relationship/repost-mute.model.js';
 import { collectMedia } from './backup-media.js';
 import { POSTS_FILE_NAME, writeBackupPages } from './backup-pages.js';
@@ -119,7 +119,7 @@ async function collectOptionalParts(job: BackupJob): Promise<BackupPart[]> {
       await collect(job, `${part}.jsonl`);
       includedParts.push(part);
     } catch (error) {
-      if (toHttpError(error).code === 'INTERNAL_ERROR') throw error;
+      if (hasErrorCode(error, 'INTERNAL_ERROR')) throw error;
       await rm(job.writer.resolvePath(`${part}.jsonl`), { force: true });
       await job.row.update({ missingParts: [...job.row.missingParts, part] });
     }

@@ -1,10 +1,10 @@
 import type { Client } from '@atproto/lex';
 import pRetry from 'p-retry';
 
-import type { Page } from '../../network/lenient-page.js';
+import type { Page } from '../../network/paging.js';
 import type { AccountContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
-import { toHttpError } from '../../shared/errors/to-http-error.js';
+import { hasErrorCode } from '../../shared/errors/to-http-error.js';
 import type { BackupWriter } from './backup-writer.js';
 import type { BackupModel } from './backup.model.js';
 
@@ -36,7 +36,7 @@ export function retryRequest<Result>(
     retries: RETRY_COUNT,
     minTimeout: FIRST_RETRY_DELAY_MS,
     shouldRetry: ({ error }) =>
-      ['UPSTREAM_UNAVAILABLE', 'RATE_LIMITED', 'INTERNAL_ERROR'].includes(toHttpError(error).code),
+      hasErrorCode(error, 'UPSTREAM_UNAVAILABLE', 'RATE_LIMITED', 'INTERNAL_ERROR'),
   });
 }
 

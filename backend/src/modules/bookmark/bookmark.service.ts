@@ -2,7 +2,7 @@ import type { AtUriString, CidString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
 import { callLeniently } from '../../network/lenient-call.js';
-import { readNonEmptyPage } from '../../network/lenient-page.js';
+import { readNonEmptyPage } from '../../network/paging.js';
 import type { AccountContext } from '../../shared/context.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
 import { mapBookmark } from './bookmark.mapper.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { LRUCache } from 'lru-cache';
 
-import type { Page } from '../../network/lenient-page.js';
+import type { Page } from '../../network/paging.js';
 import type { AccountContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
 import type { FeedItem } from '../feed/feed.validation.js';

@@ -1,6 +1,6 @@
 import { chat } from '@bsky/sdk/lexicons';
 
-import { selectValidItems } from '../../network/lenient-page.js';
+import { matchesLexicon } from '../../network/lexicon-matching.js';
 import { mapActor } from '../actor/actor.mapper.js';
 import type { Actor } from '../actor/actor.validation.js';
 import type { ModerationContext } from '../moderation/moderation-context.js';
@@ -18,10 +18,9 @@ export interface ChatContext {
 
 export function buildChatContext(
   moderation: ModerationContext,
-  profiles: readonly unknown[] = [],
+  profiles: readonly ChatProfile[] = [],
 ): ChatContext {
-  const validProfiles = selectValidItems(chat.bsky.actor.defs.profileViewBasic, profiles);
-  return { moderation, profilesByDid: new Map(validProfiles.map((view) => [view.did, view])) };
+  return { moderation, profilesByDid: new Map(profiles.map((view) => [view.did, view])) };
 }
 
 export function isDeletedAccount({ handle }: ChatProfile): boolean {
@@ -29,7 +28,7 @@ export function isDeletedAccount({ handle }: ChatProfile): boolean {
 }
 
 export function isGroupOwner({ kind }: ChatProfile): boolean {
-  return chat.bsky.actor.defs.groupConvoMember.ifMatches(kind)?.role === 'owner';
+  return matchesLexicon(chat.bsky.actor.defs.groupConvoMember, kind) && kind.role === 'owner';
 }
 
 export function mapChatActor(profile: ChatProfile, moderation: ModerationContext): Actor {

@@ -1,5 +1,7 @@
 import type { Main, Procedure, Query, XrpcOptions, XrpcResponseBody } from '@atproto/lex';
 
+import { callLeniently } from '../../network/lenient-call.js';
+import type { LenientOptions } from '../../network/lenient-call.js';
 import type { AccountContext } from '../../shared/context.js';
 import type { ErrorCode } from '../../shared/errors/error-code.js';
 import { HttpError } from '../../shared/errors/http-error.js';
@@ -37,19 +39,14 @@ function throwChatError(error: unknown): never {
   throw new HttpError(mapping.status, mapping.code, `${error.method.nsid} answered ${error.error}`);
 }
 
-export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
-  return error instanceof HttpError && codes.includes(error.code);
-}
-
 /** Calls the chat service through the account's PDS, and maps its named errors to the API's codes. */
-export async function callChatService<const Method extends Query | Procedure>(
+export function callChatService<const Method extends Query | Procedure>(
   account: AccountContext,
   method: Main<Method>,
-  options: XrpcOptions<Method>,
+  options: XrpcOptions<Method> & LenientOptions,
 ): Promise<XrpcResponseBody<Method>> {
   const service = `${account.app.config.network.chatDid}#bsky_chat`;
-  const { body } = await account.client
-    .xrpc(method, Object.assign({ service }, options))
-    .catch(throwChatError);
-  return body;
+  return callLeniently(account.client, method, Object.assign({ service }, options)).catch(
+    throwChatError,
+  );
 }

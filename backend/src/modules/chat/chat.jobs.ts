@@ -1,15 +1,10 @@
 import type { StopFunction } from '../../shared/api-module.js';
 import type { AppContext } from '../../shared/context.js';
+import { startExpiryJob } from '../../shared/expiry-job.js';
 import { deleteExpiredSendAttempts, waitForPendingSends } from './message/send-message.service.js';
 
-const EXPIRY_INTERVAL_MS = 60 * 60_000;
-
-export function startChatJobs(app: AppContext): StopFunction {
-  const timer = setInterval(() => {
-    deleteExpiredSendAttempts().catch((error: unknown) => {
-      app.logger.error({ err: error }, 'Failed to delete expired send attempts');
-    });
-  }, EXPIRY_INTERVAL_MS);
+export async function startChatJobs(app: AppContext): Promise<StopFunction> {
+  const timer = await startExpiryJob(app, deleteExpiredSendAttempts);
 
   return async () => {
     clearInterval(timer);

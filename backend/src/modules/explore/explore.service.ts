@@ -1,10 +1,7 @@
 import { app } from '@bsky/sdk/lexicons';
 
-import {
-  LENIENT_RESPONSE,
-  readNonEmptyPage,
-  selectValidItems,
-} from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
+import { readNonEmptyPage } from '../../network/paging.js';
 import type { AccountContext } from '../../shared/context.js';
 import { mapActor } from '../actor/actor.mapper.js';
 import { fetchProfileViews } from '../actor/fetch-profile-views.js';
@@ -44,13 +41,10 @@ export async function listSuggestedFeeds(
 ): Promise<FeedSummaryPage> {
   const moderation = await loadModerationContext(account);
   return readNonEmptyPage(firstCursor, async (cursor) => {
-    const page = await account.client.call(
-      app.bsky.feed.getSuggestedFeeds,
-      { cursor, limit: FEED_PAGE_SIZE },
-      LENIENT_RESPONSE,
-    );
-    const views = selectValidItems(app.bsky.feed.defs.generatorView, page.feeds);
-    const items = views.flatMap((view) => mapFeedSummary(view, moderation) ?? []);
+    const page = await callLeniently(account.client, app.bsky.feed.getSuggestedFeeds, {
+      params: { cursor, limit: FEED_PAGE_SIZE },
+    });
+    const items = page.feeds.flatMap((view) => mapFeedSummary(view, moderation) ?? []);
     return { items, cursor: page.cursor };
   });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { buildPageSchema } from '../../shared/common.validation.js';
 import { actorSchema } from '../actor/actor.validation.js';
 import { feedSummarySchema } from '../saved-feed/saved-feed.validation.js';
 
@@ -15,9 +16,9 @@ export const trendingHashtagsSchema = z
   .object({ items: z.array(trendingHashtagSchema).describe('Empty if the network has no trends') })
   .meta({ id: 'TrendingHashtags' });
 
-export const feedSummaryPageSchema = z
-  .object({ items: z.array(feedSummarySchema), cursor: z.string().optional() })
-  .meta({ id: 'FeedSummaryPage' });
+export const feedSummaryPageSchema = buildPageSchema(feedSummarySchema).meta({
+  id: 'FeedSummaryPage',
+});
 
 export type TrendingHashtags = z.infer<typeof trendingHashtagsSchema>;
 export type FeedSummaryPage = z.infer<typeof feedSummaryPageSchema>;

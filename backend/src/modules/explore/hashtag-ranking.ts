@@ -1,10 +1,9 @@
+import { isWithinTextLimit } from '../../shared/limited-text.js';
 import type { TextSegment } from '../rich-text/rich-text.validation.js';
 
 const MAX_TAG_GRAPHEMES = 64;
 /** One word that is not solely digits and punctuation. */
 const TAG_PATTERN = /^(?![\d\p{P}]*$)[^\s#\p{Bidi_Control}]+$/u;
-
-const segmenter = new Intl.Segmenter();
 
 interface TaggedPost {
   author: { did: string };
@@ -19,8 +18,7 @@ export interface RankedHashtag<Post> {
 }
 
 export function isValidTag(tag: string): boolean {
-  if (!TAG_PATTERN.test(tag)) return false;
-  return tag.length <= MAX_TAG_GRAPHEMES || [...segmenter.segment(tag)].length <= MAX_TAG_GRAPHEMES;
+  return TAG_PATTERN.test(tag) && isWithinTextLimit(tag, MAX_TAG_GRAPHEMES);
 }
 
 /** Equal for tags that differ only in case or character width. */

@@ -3,10 +3,10 @@
 import { asAtUriString, l } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
-import { LENIENT_RESPONSE, selectValidItems } from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
 import type { Network } from '../../network/network.js';
 import { HttpError } from '../../shared/errors/http-error.js';
-import { toHttpError } from '../../shared/errors/to-http-error.js';
+import { hasErrorCode } from '../../shared/errors/to-http-error.js';
 
 const TOPIC_COUNT = 12;
 const POSTS_PER_TOPIC = 100;
@@ -33,10 +33,12 @@ type TrendView = l.Infer<typeof trendView>;
 /** A network that does not implement trends has none. */
 async function fetchTrendViews({ publicClient }: Network): Promise<TrendView[]> {
   try {
-    const { trends } = await publicClient.call(getTrends, { limit: TOPIC_COUNT }, LENIENT_RESPONSE);
-    return selectValidItems(trendView, trends);
+    const { trends } = await callLeniently(publicClient, getTrends, {
+      params: { limit: TOPIC_COUNT },
+    });
+    return trends;
   } catch (error) {
-    if (toHttpError(error).code === 'UPSTREAM_UNSUPPORTED') return [];
+    if (hasErrorCode(error, 'UPSTREAM_UNSUPPORTED')) return [];
     throw error;
   }
 }
@@ -44,12 +46,10 @@ async function fetchTrendViews({ publicClient }: Network): Promise<TrendView[]> 
 async function fetchFeedPosts(network: Network, actor: string, rkey: string): Promise<PostView[]> {
   const did = (await network.resolveHandle(actor)) ?? actor;
   const feedUri = asAtUriString(`at://${did}/${app.bsky.feed.generator.$type}/${rkey}`);
-  const { feed } = await network.publicClient.call(
-    app.bsky.feed.getFeed,
-    { feed: feedUri, limit: POSTS_PER_TOPIC },
-    LENIENT_RESPONSE,
-  );
-  return selectValidItems(app.bsky.feed.defs.feedViewPost, feed).map(({ post }) => post);
+  const { feed } = await callLeniently(network.publicClient, app.bsky.feed.getFeed, {
+    params: { feed: feedUri, limit: POSTS_PER_TOPIC },
+  });
+  return feed.map(({ post }) => post);
 }
 
 function getSearchQuery({ link, displayName }: TrendView): string {
@@ -62,12 +62,10 @@ async function fetchTopicPosts(network: Network, trend: TrendView): Promise<Post
   const [, feedActor, feedRkey] = FEED_LINK_PATTERN.exec(trend.link) ?? [];
   if (feedActor && feedRkey) return fetchFeedPosts(network, feedActor, feedRkey);
 
-  const { posts } = await network.publicClient.call(
-    app.bsky.feed.searchPosts,
-    { q: getSearchQuery(trend), limit: POSTS_PER_TOPIC },
-    LENIENT_RESPONSE,
-  );
-  return selectValidItems(app.bsky.feed.defs.postView, posts);
+  const { posts } = await callLeniently(network.publicClient, app.bsky.feed.searchPosts, {
+    params: { q: getSearchQuery(trend), limit: POSTS_PER_TOPIC },
+  });
+  return posts;
 }
 
 /** Returns the network's trending topics with their recent posts, without those that fail to load. */

@@ -15,7 +15,8 @@ export async function getFeedItems(request: Request, response: Response): Promis
   response.json(await feedService.readFeedPage(getAccountContext(request), feedRequest));
 }
 
-export async function recheckFollowingItems(request: Request, response: Response): Promise<void> {
+export async function recheckFeedItems(request: Request, response: Response): Promise<void> {
+  const { feedKey } = feedParamsSchema.parse(request.params);
   const { items } = recheckRequestSchema.parse(request.body);
-  response.json({ items: await recheckItems(getAccountContext(request), items) });
+  response.json({ items: await recheckItems(getAccountContext(request), feedKey, items) });
 }

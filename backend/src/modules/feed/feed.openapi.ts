@@ -14,10 +14,11 @@ export const feedPaths: ZodOpenApiPathsObject = {
       response: feedPageSchema,
     }),
   },
-  '/feeds/following/recheck': {
+  '/feeds/{feedKey}/recheck': {
     post: describeOperation({
-      operationId: 'recheckFollowingItems',
-      summary: 'Moderate items of Following again, after a change of the rules',
+      operationId: 'recheckFeedItems',
+      summary: 'Moderate items of a feed again, after a change of the rules',
+      params: feedParamsSchema,
       body: recheckRequestSchema,
       response: recheckResultSchema,
     }),

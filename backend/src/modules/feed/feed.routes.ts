@@ -7,6 +7,6 @@ import { feedPaths } from './feed.openapi.js';
 const router = Router();
 
 router.get('/feeds/:feedKey/items', feedController.getFeedItems);
-router.post('/feeds/following/recheck', feedController.recheckFollowingItems);
+router.post('/feeds/:feedKey/recheck', feedController.recheckFeedItems);
 
 export const feedModule: ApiModule = { router, paths: feedPaths };

@@ -37,11 +37,13 @@ async function fetchReposters(
 /** Costs one network request per 25 distinct posts, and one per 25 distinct reposters. */
 export async function recheckItems(
   account: AccountContext,
+  feedKey: string,
   references: ItemReference[],
 ): Promise<RecheckedItem[]> {
   // The app does not repeat a recheck, so it must see a change just made in another app.
   clearCachedPreferences(account.did);
   const moderation = await loadModerationContext(account);
+  const isFollowing = feedKey === 'following';
   const filter = await loadFollowingFilter(account, true);
 
   const uris = references.flatMap(({ postUri, parentUri }) =>
@@ -62,8 +64,9 @@ export async function recheckItems(
     const repostedBy = reposterDid && repostersByDid.get(reposterDid);
     const parentPost = parentUri && postsByUri.get(parentUri);
     const isRepostHidden = reposterDid !== undefined && !repostedBy;
-    if (!post || (isRepostHidden && !followedPostUris.has(postUri))) return [];
-    if (!matchesFollowingFilter({ post, repostedBy, parentPost }, filter)) return [];
+    const showsWithoutRepost = isFollowing && followedPostUris.has(postUri);
+    if (!post || (isRepostHidden && !showsWithoutRepost)) return [];
+    if (isFollowing && !matchesFollowingFilter({ post, repostedBy, parentPost }, filter)) return [];
 
     return {
       itemKey: buildItemKey(postUri, reposterDid),

@@ -1,7 +1,7 @@
 import { app } from '@bsky/sdk/lexicons';
 
 import { callLeniently } from '../../network/lenient-call.js';
-import type { Page } from '../../network/lenient-page.js';
+import type { Page } from '../../network/paging.js';
 import type { AccountContext } from '../../shared/context.js';
 import { parseSubjectUri } from '../post/post-record.js';
 import { notificationReasonSchema } from './notification.validation.js';

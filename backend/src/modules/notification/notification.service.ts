@@ -1,7 +1,7 @@
 import { toDatetimeString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
-import { readNonEmptyPage } from '../../network/lenient-page.js';
+import { readNonEmptyPage } from '../../network/paging.js';
 import { requestPoll } from '../../poller/poller.js';
 import { isInCollection } from '../../shared/at-uri.js';
 import type { AccountContext } from '../../shared/context.js';

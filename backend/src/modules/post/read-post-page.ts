@@ -1,6 +1,6 @@
 import type { app } from '@bsky/sdk/lexicons';
 
-import { readNonEmptyPage } from '../../network/lenient-page.js';
+import { readNonEmptyPage } from '../../network/paging.js';
 import type { AccountContext } from '../../shared/context.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
 import { mapPost } from './post.mapper.js';

@@ -2,7 +2,7 @@ import type { DidString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
 import { callLeniently } from '../../network/lenient-call.js';
-import { readNonEmptyPage } from '../../network/lenient-page.js';
+import { readNonEmptyPage } from '../../network/paging.js';
 import { isInCollection } from '../../shared/at-uri.js';
 import type { AccountContext } from '../../shared/context.js';
 import { fetchProfileView, throwActorError } from '../actor/fetch-profile-view.js';

@@ -1,7 +1,7 @@
 import { app } from '@bsky/sdk/lexicons';
 import { Op } from 'sequelize';
 
-import { readNonEmptyPage } from '../../network/lenient-page.js';
+import { readNonEmptyPage } from '../../network/paging.js';
 import type { AccountContext } from '../../shared/context.js';
 import { mapActorSummary, mapRelationship } from '../actor/actor.mapper.js';
 import type { ActorPage, Relationship } from '../actor/actor.validation.js';

@@ -1,11 +1,8 @@
 import { isDidString } from '@atproto/lex';
 import { app } from '@bsky/sdk/lexicons';
 
-import {
-  LENIENT_RESPONSE,
-  readNonEmptyPage,
-  selectValidItems,
-} from '../../network/lenient-page.js';
+import { callLeniently } from '../../network/lenient-call.js';
+import { readNonEmptyPage } from '../../network/paging.js';
 import type { AccountContext } from '../../shared/context.js';
 import { HttpError } from '../../shared/errors/http-error.js';
 import { hasXrpcErrorName } from '../../shared/errors/xrpc-error.js';
@@ -14,15 +11,13 @@ import { mapActorSummaries } from '../actor/actor.mapper.js';
 import type { ActorPage } from '../actor/actor.validation.js';
 import { fetchProfileViews } from '../actor/fetch-profile-views.js';
 import { loadModerationContext } from '../moderation/moderation-context.js';
-import { mapPost } from '../post/post.mapper.js';
 import type { PostPage } from '../post/post.validation.js';
+import { readPostPage } from '../post/read-post-page.js';
 import { stripBidiControls } from '../rich-text/bidi-controls.js';
 import type { ActorSearchQuery, PostSearchQuery } from './search.validation.js';
 
 const PAGE_SIZE = 30;
 const TYPEAHEAD_SIZE = 8;
-
-const { profileView, profileViewBasic } = app.bsky.actor.defs;
 
 /**
  * Keeps the zero-width joiners that emoji and Persian words need. A phone's keyboard types curly
@@ -49,14 +44,11 @@ export async function searchPosts(
   const q = normalizePostQuery(query.q);
   if (!q) return { items: [] };
 
-  const moderation = await loadModerationContext(account);
-  return readNonEmptyPage(query.cursor, async (cursor) => {
-    const page = await account.client
-      .call(app.bsky.feed.searchPosts, { ...query, q, cursor, limit: PAGE_SIZE }, LENIENT_RESPONSE)
-      .catch(throwSearchError);
-    const views = selectValidItems(app.bsky.feed.defs.postView, page.posts);
-    return { items: views.flatMap((view) => mapPost(view, moderation) ?? []), cursor: page.cursor };
-  });
+  return readPostPage(account, query.cursor, (cursor) =>
+    callLeniently(account.client, app.bsky.feed.searchPosts, {
+      params: { ...query, q, cursor, limit: PAGE_SIZE },
+    }),
+  ).catch(throwSearchError);
 }
 
 export async function searchActors(
@@ -72,10 +64,10 @@ export async function searchActors(
     return { items: mapActorSummaries(await fetchProfileViews(account, [q]), moderation) };
   }
   return readNonEmptyPage(query.cursor, async (cursor) => {
-    const page = await account.client
-      .call(app.bsky.actor.searchActors, { q, cursor, limit: PAGE_SIZE }, LENIENT_RESPONSE)
-      .catch(throwSearchError);
-    const items = mapActorSummaries(selectValidItems(profileView, page.actors), moderation);
+    const page = await callLeniently(account.client, app.bsky.actor.searchActors, {
+      params: { q, cursor, limit: PAGE_SIZE },
+    }).catch(throwSearchError);
+    const items = mapActorSummaries(page.actors, moderation);
     return { items, cursor: page.cursor };
   });
 }
@@ -85,10 +77,8 @@ export async function suggestActors(account: AccountContext, prefix: string): Pr
   if (!q) return { items: [] };
 
   const moderation = await loadModerationContext(account);
-  const { actors } = await account.client.call(
-    app.bsky.actor.searchActorsTypeahead,
-    { q, limit: TYPEAHEAD_SIZE },
-    LENIENT_RESPONSE,
-  );
-  return { items: mapActorSummaries(selectValidItems(profileViewBasic, actors), moderation) };
+  const { actors } = await callLeniently(account.client, app.bsky.actor.searchActorsTypeahead, {
+    params: { q, limit: TYPEAHEAD_SIZE },
+  });
+  return { items: mapActorSummaries(actors, moderation) };
 }

@@ -4,7 +4,7 @@ import { Op } from 'sequelize';
 
 import { createNetworkSession, deleteNetworkSession } from '../../network/network-session.js';
 import type { AccountContext, AppContext } from '../../shared/context.js';
-import { toHttpError } from '../../shared/errors/to-http-error.js';
+import { hasErrorCode } from '../../shared/errors/to-http-error.js';
 import { mapOwnActor } from '../actor/actor.mapper.js';
 import { fetchProfileView } from '../actor/fetch-profile-view.js';
 import { loadAccountContext } from './account-context.js';
@@ -26,7 +26,7 @@ async function updateActor(app: AppContext, session: SessionModel): Promise<void
     const view = await fetchProfileView({ ...account, client }, account.did);
     await session.update({ actor: mapOwnActor({ ...view, did: account.did }) });
   } catch (error) {
-    if (toHttpError(error).code === 'SESSION_REVOKED') throw error;
+    if (hasErrorCode(error, 'SESSION_REVOKED')) throw error;
     app.logger.warn({ err: error }, "Failed to read the session's profile");
   }
 }

@@ -2,6 +2,7 @@ import { XrpcFetchError, XrpcInvalidResponseError } from '@atproto/lex';
 import type { XrpcResponseError } from '@atproto/lex';
 import { z } from 'zod';
 
+import type { ErrorCode } from './error-code.js';
 import { HttpError } from './http-error.js';
 import { isChatScopeError, isXrpcResponseError } from './xrpc-error.js';
 
@@ -64,4 +65,8 @@ export function toHttpError(error: unknown): HttpError {
   if (status)
     return new HttpError(status, 'INVALID_REQUEST', 'The request URL or body is malformed');
   return new HttpError(500, 'INTERNAL_ERROR', 'Unexpected server error');
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return codes.includes(toHttpError(error).code);
 }

@@ -13,10 +13,15 @@ interface Activity {
   updatedAt: string;
 }
 
+/** Returns undefined for a direct chat. */
+export function findGroupView({ kind }: ConvoView): chat.bsky.convo.defs.GroupConvo | undefined {
+  return kind && groupConvo.isTypeOf(kind) ? kind : undefined;
+}
+
 /** Returns undefined for the other person of a direct chat, whom the row already names. */
 function findShortName(did: string, view: ConvoView, context: ChatContext): string | undefined {
   if (did === context.moderation.viewerDid) return 'You';
-  if (!groupConvo.matches(view.kind)) return undefined;
+  if (!findGroupView(view)) return undefined;
   const words = findChatActor(did, context)?.displayName.split(' ') ?? [];
   const firstName = words.find((word) => !word.endsWith('.')) ?? words[0];
   return firstName && isolateText(firstName);
@@ -43,7 +48,7 @@ function describeLastReaction(view: ConvoView, context: ChatContext): Activity |
   const { value, sender, createdAt } = view.lastReaction.reaction;
   // In a group, reactions among other members would hide the latest message.
   const isViewerInvolved = [sender.did, message.senderDid].includes(context.moderation.viewerDid);
-  if (groupConvo.matches(view.kind) && !isViewerInvolved) return undefined;
+  if (findGroupView(view) && !isViewerInvolved) return undefined;
 
   const name = findShortName(sender.did, view, context);
   const action = name ? `${name} reacted` : 'Reacted';
@@ -51,8 +56,8 @@ function describeLastReaction(view: ConvoView, context: ChatContext): Activity |
   return { preview: `${action} ${value} to “${summary}”`, updatedAt: createdAt };
 }
 
-function describeCreation({ kind }: ConvoView): Activity | undefined {
-  const group = groupConvo.ifMatches(kind);
+function describeCreation(view: ConvoView): Activity | undefined {
+  const group = findGroupView(view);
   return group && { preview: 'No messages yet', updatedAt: group.createdAt };
 }
 

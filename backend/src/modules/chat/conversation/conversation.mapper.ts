@@ -9,7 +9,7 @@ import {
   mapChatActor,
 } from '../chat-actor.mapper.js';
 import type { ChatContext } from '../chat-actor.mapper.js';
-import { describeLatestActivity } from './conversation-preview.js';
+import { describeLatestActivity, findGroupView } from './conversation-preview.js';
 import type { Conversation } from './conversation.validation.js';
 
 type KindFields = Pick<Conversation, 'name' | 'group' | 'restriction'>;
@@ -50,7 +50,7 @@ export function mapConversation(
 ): Conversation {
   const context = buildChatContext(moderation, view.members);
   const otherMembers = view.members.filter(({ did }) => did !== moderation.viewerDid);
-  const group = chat.bsky.convo.defs.groupConvo.ifMatches(view.kind);
+  const group = findGroupView(view);
   return {
     id: view.id,
     rev: view.rev,

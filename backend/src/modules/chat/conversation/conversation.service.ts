@@ -1,10 +1,10 @@
 import type { DidString } from '@atproto/lex';
 import { chat } from '@bsky/sdk/lexicons';
 
-import { LENIENT_RESPONSE, selectValidItems } from '../../../network/lenient-page.js';
 import type { AccountContext } from '../../../shared/context.js';
+import { hasErrorCode } from '../../../shared/errors/to-http-error.js';
 import { loadModerationContext } from '../../moderation/moderation-context.js';
-import { callChatService, hasErrorCode } from '../chat-client.js';
+import { callChatService } from '../chat-client.js';
 import { requestChatPoll } from '../live/request-chat-poll.js';
 import { mapConversation } from './conversation.mapper.js';
 import type {
@@ -43,11 +43,9 @@ export async function listConversations(
 ): Promise<ConversationPage> {
   const moderation = await loadModerationContext(account);
   const { convos, cursor } = await callChatService(account, convo.listConvos, {
-    ...LENIENT_RESPONSE,
     params: { ...query, limit: PAGE_SIZE },
   });
-  const views = selectValidItems(convo.defs.convoView, convos);
-  return { items: views.map((view) => mapConversation(view, moderation)), cursor };
+  return { items: convos.map((view) => mapConversation(view, moderation)), cursor };
 }
 
 export function getConversation(account: AccountContext, convoId: string): Promise<Conversation> {

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { didSchema, pageQuerySchema, timestampSchema } from '../../../shared/common.validation.js';
+import {
+  buildPageSchema,
+  didSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from '../../../shared/common.validation.js';
 import { actorSchema } from '../../actor/actor.validation.js';
 import { revSchema } from '../chat.validation.js';
 
@@ -36,9 +41,9 @@ export const conversationSchema = z
   })
   .meta({ id: 'Conversation' });
 
-export const conversationPageSchema = z
-  .object({ items: z.array(conversationSchema), cursor: z.string().optional() })
-  .meta({ id: 'ConversationPage' });
+export const conversationPageSchema = buildPageSchema(conversationSchema).meta({
+  id: 'ConversationPage',
+});
 
 export const conversationQuerySchema = pageQuerySchema.extend({
   status: statusSchema.default('accepted'),

@@ -1,7 +1,6 @@
 import type { DidString } from '@atproto/lex';
 import { chat } from '@bsky/sdk/lexicons';
 
-import { LENIENT_RESPONSE, selectValidItems } from '../../../network/lenient-page.js';
 import type { AccountContext } from '../../../shared/context.js';
 import { loadModerationContext } from '../../moderation/moderation-context.js';
 import { isGroupOwner, mapChatActor } from '../chat-actor.mapper.js';
@@ -42,12 +41,12 @@ export async function listMembers(
 ): Promise<MemberPage> {
   const moderation = await loadModerationContext(account);
   const response = await callChatService(account, chat.bsky.convo.getConvoMembers, {
-    ...LENIENT_RESPONSE,
     params: { convoId, cursor, limit: MEMBER_PAGE_SIZE },
   });
-  const items = selectValidItems(chat.bsky.actor.defs.profileViewBasic, response.members).map(
-    (view) => ({ ...mapChatActor(view, moderation), isOwner: isGroupOwner(view) }),
-  );
+  const items = response.members.map((view) => ({
+    ...mapChatActor(view, moderation),
+    isOwner: isGroupOwner(view),
+  }));
   return { items, cursor: response.cursor };
 }
 
@@ -98,12 +97,9 @@ export async function listJoinRequests(
 ): Promise<JoinRequestPage> {
   const moderation = await loadModerationContext(account);
   const response = await callChatService(account, group.listJoinRequests, {
-    ...LENIENT_RESPONSE,
     params: { convoId, cursor },
   });
-  const items = selectValidItems(group.defs.joinRequestView, response.requests).map(
-    ({ requestedBy }) => mapChatActor(requestedBy, moderation),
-  );
+  const items = response.requests.map(({ requestedBy }) => mapChatActor(requestedBy, moderation));
   return { items, cursor: response.cursor };
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { didSchema } from '../../../shared/common.validation.js';
+import { buildPageSchema, didSchema } from '../../../shared/common.validation.js';
 import { buildLimitedTextSchema } from '../../../shared/limited-text.js';
 import { actorSchema } from '../../actor/actor.validation.js';
 import { conversationParamsSchema } from '../chat.validation.js';
@@ -25,13 +25,9 @@ const memberSchema = z
   .object({ ...actorSchema.shape, isOwner: z.boolean() })
   .meta({ id: 'GroupMember' });
 
-export const memberPageSchema = z
-  .object({ items: z.array(memberSchema), cursor: z.string().optional() })
-  .meta({ id: 'GroupMemberPage' });
+export const memberPageSchema = buildPageSchema(memberSchema).meta({ id: 'GroupMemberPage' });
 
-export const joinRequestPageSchema = z
-  .object({ items: z.array(actorSchema), cursor: z.string().optional() })
-  .meta({ id: 'JoinRequestPage' });
+export const joinRequestPageSchema = buildPageSchema(actorSchema).meta({ id: 'JoinRequestPage' });
 
 export type NewGroup = z.infer<typeof newGroupSchema>;
 export type MemberPage = z.infer<typeof memberPageSchema>;

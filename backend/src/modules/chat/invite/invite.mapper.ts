@@ -1,5 +1,6 @@
 import { chat } from '@bsky/sdk/lexicons';
 
+import { selectValidItems } from '../../../network/lexicon-matching.js';
 import type { ModerationContext } from '../../moderation/moderation-context.js';
 import { stripBidiControls } from '../../rich-text/bidi-controls.js';
 import { mapChatActor } from '../chat-actor.mapper.js';
@@ -16,7 +17,7 @@ function getInviteState(view: chat.bsky.group.defs.JoinLinkPreviewView): Invite[
 
 /** Every `preview` other than that of an enabled link maps to the `invalid` state. */
 export function mapInvite(code: string, preview: unknown, moderation: ModerationContext): Invite {
-  const view = chat.bsky.group.defs.joinLinkPreviewView.ifMatches(preview, { strict: false });
+  const [view] = selectValidItems(chat.bsky.group.defs.joinLinkPreviewView, [preview]);
   const state = view ? getInviteState(view) : 'invalid';
   if (!view || state === 'invalid') return { code, state: 'invalid' };
 

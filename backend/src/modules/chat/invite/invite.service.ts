@@ -2,8 +2,9 @@ import { chat } from '@bsky/sdk/lexicons';
 
 import type { AccountContext } from '../../../shared/context.js';
 import { HttpError } from '../../../shared/errors/http-error.js';
+import { hasErrorCode } from '../../../shared/errors/to-http-error.js';
 import { loadModerationContext } from '../../moderation/moderation-context.js';
-import { callChatService, hasErrorCode } from '../chat-client.js';
+import { callChatService } from '../chat-client.js';
 import { requestChatPoll } from '../live/request-chat-poll.js';
 import { mapInvite } from './invite.mapper.js';
 import type { Invite } from './invite.validation.js';

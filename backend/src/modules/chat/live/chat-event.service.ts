@@ -2,14 +2,15 @@ import { chat } from '@bsky/sdk/lexicons';
 import pMap from 'p-map';
 import { z } from 'zod';
 
-import { LENIENT_RESPONSE } from '../../../network/lenient-page.js';
+import { selectValidItems } from '../../../network/lexicon-matching.js';
 import type { AccountContext } from '../../../shared/context.js';
 import { HttpError } from '../../../shared/errors/http-error.js';
+import { hasErrorCode } from '../../../shared/errors/to-http-error.js';
 import { hasXrpcErrorName } from '../../../shared/errors/xrpc-error.js';
 import { loadModerationContext } from '../../moderation/moderation-context.js';
 import type { ModerationContext } from '../../moderation/moderation-context.js';
 import { buildChatContext } from '../chat-actor.mapper.js';
-import { callChatService, hasErrorCode } from '../chat-client.js';
+import { callChatService } from '../chat-client.js';
 import { getConversation } from '../conversation/conversation.service.js';
 import type { Conversation } from '../conversation/conversation.validation.js';
 import { mapChatItem } from '../message/message.mapper.js';
@@ -33,7 +34,7 @@ const logEntrySchema = z.object({
   rev: z.string(),
   convoId: z.string(),
   message: z.looseObject({ id: z.string() }).optional(),
-  relatedProfiles: z.array(z.unknown()).optional(),
+  relatedProfiles: z.array(z.unknown()).default([]),
 });
 
 type LogEntry = z.infer<typeof logEntrySchema>;
@@ -50,7 +51,10 @@ async function readLog(account: AccountContext, rev: string): Promise<LogEntry[]
   try {
     for (let pageCount = 0; pageCount < MAX_REPLAYED_PAGE_COUNT; pageCount += 1) {
       const params = { cursor: entries.at(-1)?.rev ?? rev };
-      const { logs } = await callChatService(account, getLog, { ...LENIENT_RESPONSE, params });
+      const { logs } = await callChatService(account, getLog, {
+        params,
+        keepsMalformedItems: true,
+      });
       entries.push(...logs.flatMap((log) => logEntrySchema.safeParse(log).data ?? []));
       if (logs.length < LOG_PAGE_SIZE) return entries;
     }
@@ -65,7 +69,8 @@ function mapLogEntry(entry: LogEntry, moderation: ModerationContext): ChatEvent 
   const { $type, rev, convoId } = entry;
   if (READ_TYPES.includes($type)) return { type: 'read', rev, convoId };
 
-  const message = mapChatItem(entry.message, buildChatContext(moderation, entry.relatedProfiles));
+  const profiles = selectValidItems(chat.bsky.actor.defs.profileViewBasic, entry.relatedProfiles);
+  const message = mapChatItem(entry.message, buildChatContext(moderation, profiles));
   if (!message) return undefined;
   if (message.type === 'notice' || $type === defs.logCreateMessage.$type) {
     return { type: 'message.new', rev, convoId, message };

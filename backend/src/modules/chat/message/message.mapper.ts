@@ -1,5 +1,6 @@
 import { app, chat } from '@bsky/sdk/lexicons';
 
+import { matchesLexicon } from '../../../network/lexicon-matching.js';
 import { isBlocked } from '../../moderation/actor-decision.js';
 import type { ModerationContext } from '../../moderation/moderation-context.js';
 import { mapRecordEmbed } from '../../post/record-embed.mapper.js';
@@ -53,11 +54,11 @@ export function mapMessage(view: MessageView, context: ChatContext): ChatMessage
 
 /** Returns undefined for a view that is deleted, malformed, unknown or from a blocked account. */
 export function mapChatItem(view: unknown, context: ChatContext): ChatItem | undefined {
-  if (messageView.matches(view, { strict: false })) {
+  if (matchesLexicon(messageView, view)) {
     const sender = context.profilesByDid.get(view.sender.did);
     return sender && isBlocked(sender) ? undefined : mapMessage(view, context);
   }
-  if (!systemMessageView.matches(view, { strict: false })) return undefined;
+  if (!matchesLexicon(systemMessageView, view)) return undefined;
   return {
     type: 'notice',
     id: view.id,

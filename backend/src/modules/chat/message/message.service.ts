@@ -1,6 +1,6 @@
 import { chat } from '@bsky/sdk/lexicons';
 
-import { LENIENT_RESPONSE, readNonEmptyPage } from '../../../network/lenient-page.js';
+import { readNonEmptyPage } from '../../../network/paging.js';
 import type { AccountContext } from '../../../shared/context.js';
 import { loadModerationContext } from '../../moderation/moderation-context.js';
 import { buildChatContext } from '../chat-actor.mapper.js';
@@ -47,7 +47,6 @@ export async function listMessages(
   const moderation = await loadModerationContext(account);
   const page = await readNonEmptyPage(startCursor, async (cursor) => {
     const response = await callChatService(account, convo.getMessages, {
-      ...LENIENT_RESPONSE,
       params: { convoId, cursor, limit: PAGE_SIZE },
     });
     const context = buildChatContext(moderation, response.relatedProfiles);

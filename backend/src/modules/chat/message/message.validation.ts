@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { atUriSchema, timestampSchema } from '../../../shared/common.validation.js';
+import {
+  atUriSchema,
+  buildPageSchema,
+  timestampSchema,
+} from '../../../shared/common.validation.js';
 import { actorSchema } from '../../actor/actor.validation.js';
 import { recordEmbedSchema } from '../../post/post.validation.js';
 import { textSegmentSchema } from '../../rich-text/rich-text.validation.js';
@@ -32,9 +36,7 @@ const noticeSchema = z
 
 export const chatItemSchema = z.union([messageSchema, noticeSchema]).meta({ id: 'ChatItem' });
 
-export const chatItemPageSchema = z
-  .object({ items: z.array(chatItemSchema), cursor: z.string().optional() })
-  .meta({ id: 'ChatItemPage' });
+export const chatItemPageSchema = buildPageSchema(chatItemSchema).meta({ id: 'ChatItemPage' });
 
 export const sendRequestSchema = conversationParamsSchema
   .extend({

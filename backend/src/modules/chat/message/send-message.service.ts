@@ -2,11 +2,12 @@ import { app, chat } from '@bsky/sdk/lexicons';
 import { Op } from 'sequelize';
 
 import type { AccountContext, AppContext } from '../../../shared/context.js';
-import { HttpError } from '../../../shared/errors/http-error.js';
 import { memoizeByApp } from '../../../shared/memoize-by-app.js';
+import { SingleFlight } from '../../../shared/single-flight.js';
 import { loadModerationContext } from '../../moderation/moderation-context.js';
 import { fetchPostReference } from '../../post/fetch-post-reference.js';
-import { buildRichText } from '../../rich-text/rich-text.service.js';
+import { joinSegments } from '../../rich-text/rich-text.mapper.js';
+import { assertTextFits, buildRichText } from '../../rich-text/rich-text.service.js';
 import { buildChatContext } from '../chat-actor.mapper.js';
 import { callChatService } from '../chat-client.js';
 import { requestChatPoll } from '../live/request-chat-poll.js';
@@ -18,13 +19,10 @@ import { SentMessageModel } from './sent-message.model.js';
 const RETENTION_MS = 30 * 24 * 60 * 60_000;
 /** Allows for the difference between this server's clock and the chat service's. */
 const CLOCK_TOLERANCE_MS = 5000;
+const MAX_TEXT_GRAPHEMES = 1000;
 const MAX_SEARCHED_PAGE_COUNT = 10;
 
-const getPendingSendsByKey = memoizeByApp(() => new Map<string, Promise<SendResult>>());
-
-function getText({ segments }: SendRequest): string {
-  return segments.map(({ text }) => text).join('');
-}
+const getSends = memoizeByApp(() => new SingleFlight<string, SendResult>());
 
 async function buildEmbed(
   account: AccountContext,
@@ -39,9 +37,7 @@ async function buildEmbed(
 
 async function createMessage(account: AccountContext, request: SendRequest): Promise<ChatMessage> {
   const { convoId, clientId, segments } = request;
-  if (!chat.bsky.convo.defs.messageInput.matches({ text: getText(request) })) {
-    throw new HttpError(400, 'TEXT_TOO_LONG', 'segments exceed 1000 graphemes or 10000 bytes');
-  }
+  assertTextFits(segments, MAX_TEXT_GRAPHEMES);
   const [moderation, richText, embed] = await Promise.all([
     loadModerationContext(account),
     buildRichText(account, segments),
@@ -65,7 +61,7 @@ async function findCreatedMessage(
 
   function isMatch({ id, clientId, sentAt, text }: ChatMessage): boolean {
     if (messageId) return id === messageId;
-    return !clientId && sentAt >= earliestSentAt && text === getText(request);
+    return !clientId && sentAt >= earliestSentAt && text === joinSegments(request.segments);
   }
 
   let cursor: string | undefined;
@@ -97,17 +93,12 @@ async function deliverMessage(account: AccountContext, request: SendRequest): Pr
  * key, so a retry first looks for the message of the earlier attempt.
  */
 export function sendMessage(account: AccountContext, request: SendRequest): Promise<SendResult> {
-  const pendingSends = getPendingSendsByKey(account.app);
   const key = `${account.sessionId} ${request.clientId}`;
-  const send =
-    pendingSends.get(key) ??
-    deliverMessage(account, request).finally(() => pendingSends.delete(key));
-  pendingSends.set(key, send);
-  return send;
+  return getSends(account.app).run(key, () => deliverMessage(account, request));
 }
 
 export async function waitForPendingSends(appContext: AppContext): Promise<void> {
-  await Promise.allSettled(getPendingSendsByKey(appContext).values());
+  await getSends(appContext).waitUntilIdle();
 }
 
 export async function deleteExpiredSendAttempts(): Promise<void> {

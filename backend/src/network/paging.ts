@@ -1,26 +1,8 @@
-import type { InferInput, Schema } from '@atproto/lex';
-
-import { matchesLexicon } from './lexicon-matching.js';
-
 const MAX_EMPTY_PAGE_COUNT = 5;
-
-/**
- * Call options that skip validation of the whole response, which one malformed item would fail.
- * Pass each array of such a response through `selectValidItems`.
- */
-export const LENIENT_RESPONSE = { validateResponse: false, strictResponseProcessing: false };
 
 export interface Page<Item> {
   items: Item[];
   cursor?: string;
-}
-
-/** Returns the members of `items` that match the lexicon `schema`, in order. */
-export function selectValidItems<ItemSchema extends Schema>(
-  schema: ItemSchema,
-  items: readonly unknown[],
-): InferInput<ItemSchema>[] {
-  return items.filter((item) => matchesLexicon(schema, item));
 }
 
 /**
