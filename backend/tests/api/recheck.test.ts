@@ -103,6 +103,20 @@ it('applies the hidden posts and feed filters that another app has just set', as
   expect(await listShownTexts()).toEqual(['repost']);
 });
 
+it('does not apply the filters of Following to a custom feed', async () => {
+  await putPreferences(reader, [
+    buildPreference('feedViewPref', { feed: 'home', hideQuotePosts: true }),
+  ]);
+
+  const { body } = await requestRecheck(
+    reader,
+    loadedItems,
+    `at://${author.did}/app.bsky.feed.generator/news`,
+  );
+
+  expect(body.items).toHaveLength(loadedItems.length);
+});
+
 it('refuses more than 400 items', async () => {
   const response = await requestRecheck(reader, Array(401).fill(loadedItems[0]));
 

@@ -21,11 +21,11 @@ export function requestMutedWord({ api }, value, options) {
   return api.post('/muted-words').send(word);
 }
 
-export function requestRecheck({ api }, items) {
+export function requestRecheck({ api }, items, feedKey = 'following') {
   const references = items.map(({ post, repostedBy, parentPost }) => ({
     postUri: post.uri,
     reposterDid: repostedBy?.did,
     parentUri: parentPost?.uri,
   }));
-  return api.post('/feeds/following/recheck').send({ items: references });
+  return api.post(`/feeds/${encodeURIComponent(feedKey)}/recheck`).send({ items: references });
 }
