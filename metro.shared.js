@@ -11,6 +11,8 @@ function createMetroConfig(projectRoot) {
     config.resolver.blockList,
     /[\\/]backend[\\/](node_modules|interop|\.data)[\\/]/,
   ].flat();
+  // Without `module`, @hookform/resolvers adds a second, CommonJS copy of react-hook-form.
+  config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
   // Evaluates a module at its first use, which keeps unopened screens out of the launch.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
