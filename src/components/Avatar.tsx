@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeProvider';
+
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Image } from './Image';
@@ -19,16 +21,18 @@ export function Avatar({
   shape = 'round',
   fallbackIcon = 'person',
 }: AvatarProps): ReactNode {
+  const { colors } = useTheme();
+  const style = {
+    width: size,
+    height: size,
+    borderRadius: shape === 'round' ? size / 2 : size / 4,
+    backgroundColor: colors.accentTint,
+  };
+  if (uri) return <Image uri={uri} transition={0} style={style} />;
+
   return (
-    <View
-      className="items-center justify-center overflow-hidden bg-accentTint"
-      style={{ width: size, height: size, borderRadius: shape === 'round' ? size / 2 : size / 4 }}
-    >
-      {uri ? (
-        <Image uri={uri} transition={0} />
-      ) : (
-        <Icon name={fallbackIcon} size={size / 2} tone="accent" />
-      )}
+    <View className="items-center justify-center" style={style}>
+      <Icon name={fallbackIcon} size={size / 2} tone="accent" />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Post } from '@/api/generated/types.gen';
 import { Icon } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
+import { useLatest } from '@/hooks/useLatest';
 
 import { openReplyComposer } from './actions/openComposer';
 import { showRepostMenu, showShareMenu } from './actions/postMenus';
@@ -24,15 +25,18 @@ interface PostActionBarProps {
 export function PostActionBar({ post, engagement }: PostActionBarProps): ReactNode {
   const context = usePostContext();
   const { scope } = context;
+  // With stable handlers, the buttons do not render when their row is recycled.
+  const getPost = useLatest(post);
   const { isLiked, isReposted, isSaved, likeCount, repostCount } = engagement;
   const likeTone = isLiked ? 'like' : 'muted';
   const repostTone = isReposted ? 'repost' : 'muted';
   // Only the row that was pressed mounts an animated view.
   const [pressedLikeUri, setPressedLikeUri] = useState<string>();
+  const isLikeAnimated = isLiked && pressedLikeUri === post.uri;
 
   function handleLikePress(): void {
-    setPressedLikeUri(post.uri);
-    void toggleEngagement(scope, post, 'like');
+    setPressedLikeUri(getPost().uri);
+    void toggleEngagement(scope, getPost(), 'like');
   }
 
   return (
@@ -43,7 +47,7 @@ export function PostActionBar({ post, engagement }: PostActionBarProps): ReactNo
         tone={likeTone}
         onPress={handleLikePress}
       >
-        {isLiked && pressedLikeUri === post.uri ? (
+        {isLikeAnimated ? (
           <AnimatedLikeIcon />
         ) : (
           <Icon name={isLiked ? 'heart' : 'heart-outline'} tone={likeTone} />
@@ -52,25 +56,25 @@ export function PostActionBar({ post, engagement }: PostActionBarProps): ReactNo
       <CountButton
         label="Reply"
         count={post.replyCount}
+        badge={post.isReplyDisabled && <Icon name="lock-closed" size={11} tone="muted" />}
         tone="muted"
-        onPress={() => openReplyComposer(scope, post)}
+        onPress={() => openReplyComposer(scope, getPost())}
       >
         <Icon name="chatbubble-outline" size={21} tone="muted" />
-        {post.isReplyDisabled && <Icon name="lock-closed" size={11} tone="muted" />}
       </CountButton>
       <CountButton
         label={isReposted ? 'Reposted' : 'Repost'}
         count={repostCount}
+        badge={isReposted && <Icon name="checkmark-circle" size={12} tone="repost" />}
         tone={repostTone}
-        onPress={() => showRepostMenu(scope, post)}
+        onPress={() => showRepostMenu(scope, getPost())}
       >
         <Icon name="repeat" tone={repostTone} />
-        {isReposted && <Icon name="checkmark-circle" size={12} tone="repost" />}
       </CountButton>
       <View className="-mr-3 grow-[5] flex-row justify-end">
         <Pressable
           aria-label={isSaved ? 'Remove from saved' : 'Save'}
-          onPress={() => void toggleSave(scope, post)}
+          onPress={() => void toggleSave(scope, getPost())}
           className={ICON_BUTTON_CLASS}
         >
           <Icon
@@ -81,7 +85,7 @@ export function PostActionBar({ post, engagement }: PostActionBarProps): ReactNo
         </Pressable>
         <Pressable
           aria-label="Share"
-          onPress={() => showShareMenu(context, post)}
+          onPress={() => showShareMenu(context, getPost())}
           className={ICON_BUTTON_CLASS}
         >
           <Icon name="paper-plane-outline" size={21} tone="muted" />

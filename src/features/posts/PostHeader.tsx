@@ -5,6 +5,7 @@ import type { Post } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
+import { useLatest } from '@/hooks/useLatest';
 
 import { openProfile } from './actions/openProfile';
 import { showPostMenu } from './actions/postMenus';
@@ -24,6 +25,7 @@ interface PostHeaderProps {
 
 export function PostHeader({ post, variant, age, byline }: PostHeaderProps): ReactNode {
   const context = usePostContext();
+  const getPost = useLatest(post);
   const isInline = isIndented(variant);
   const detail = post.isEdited ? `${age} · Edited` : age;
 
@@ -45,7 +47,7 @@ export function PostHeader({ post, variant, age, byline }: PostHeaderProps): Rea
       </Pressable>
       <Pressable
         aria-label="Post options"
-        onPress={() => showPostMenu(context, post)}
+        onPress={() => showPostMenu(context, getPost())}
         className="-mr-3 h-11 w-11 items-center justify-center"
       >
         <Icon name="ellipsis-horizontal" size={19} tone="muted" />
