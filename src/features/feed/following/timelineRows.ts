@@ -42,14 +42,23 @@ export function buildTimelineRows(
   return rows;
 }
 
+/** The viewport's row is looked up in every frame of a scroll, so each list of rows has an index. */
+const rowIndexes = new WeakMap<TimelineRow[], Map<string, ItemRow>>();
+
+function getRowsByPostUri(rows: TimelineRow[]): Map<string, ItemRow> {
+  const rowIndex =
+    rowIndexes.get(rows) ?? new Map(rows.filter(isItemRow).map((row) => [row.item.post.uri, row]));
+  rowIndexes.set(rows, rowIndex);
+  return rowIndex;
+}
+
 /** Returns the anchor's row or, if that item has been removed, the nearest older one. */
 export function findAnchorRow(rows: TimelineRow[], anchor: Anchor): ItemRow | undefined {
+  const postRow = getRowsByPostUri(rows).get(anchor.postUri);
+  if (postRow && matchesAnchor(postRow.item, anchor)) return postRow;
+
   const itemRows = rows.filter(isItemRow);
-  return (
-    itemRows.find(({ item }) => matchesAnchor(item, anchor)) ??
-    itemRows.find(({ item }) => item.sortedAt < anchor.sortedAt) ??
-    itemRows.at(-1)
-  );
+  return itemRows.find(({ item }) => item.sortedAt < anchor.sortedAt) ?? itemRows.at(-1);
 }
 
 export function countItemsAbove(rows: TimelineRow[], viewport: Anchor | null): number {
