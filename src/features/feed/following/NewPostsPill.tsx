@@ -1,10 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
+import { use } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAccountScope } from '@/auth/AccountScope';
 import { Button } from '@/components/Button';
 import { showErrorToast } from '@/components/toast';
+import { ActivePageContext } from '@/features/posts/embeds/videoVisibility';
+import { useTabReselect } from '@/hooks/useTabReselect';
 import { FLOATING_SHADOW } from '@/theme/shadows';
 import { formatQuantity } from '@/utils/formatCount';
 
@@ -20,6 +23,7 @@ interface NewPostsPillProps {
   onBeforeJump: () => void;
 }
 
+/** Pressing the Home tab again is the same as pressing the pill. */
 export function NewPostsPill({ rows, newerItemCount, onBeforeJump }: NewPostsPillProps): ReactNode {
   const scope = useAccountScope();
   const jump = useMutation({
@@ -29,6 +33,12 @@ export function NewPostsPill({ rows, newerItemCount, onBeforeJump }: NewPostsPil
   });
   const loadedItemCount = useTimelineState(({ viewport }) => countItemsAbove(rows, viewport));
   const postCount = loadedItemCount + newerItemCount;
+
+  const isPageActive = use(ActivePageContext);
+  useTabReselect(() => {
+    if (isPageActive && postCount > 0 && !jump.isPending) jump.mutate();
+  });
+
   if (postCount === 0) return null;
 
   return (
