@@ -27,6 +27,10 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   corePlugins: { preflight: false },
+  // `motion-safe` never matches on a phone: nativewind evaluates only the feature's boolean form.
+  plugins: [
+    ({ addVariant }) => addVariant('motion-allowed', '@media not (prefers-reduced-motion)'),
+  ],
   theme: {
     fontFamily: {
       medium: 'Nunito_500Medium',
