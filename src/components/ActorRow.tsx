@@ -16,11 +16,11 @@ interface ActorRowProps {
 
 export function ActorRow({ actor, onPress, trailing }: ActorRowProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-3 px-4">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4">
       <Pressable
         aria-label={`${actor.displayName}, @${actor.handle}`}
         onPress={onPress}
-        className="flex-1 flex-row gap-3 py-2.5"
+        className="min-w-52 flex-1 flex-row gap-3 py-2.5"
       >
         <Avatar uri={actor.avatarUrl} size={48} />
         <View className="flex-1 items-start justify-center">
