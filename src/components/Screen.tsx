@@ -17,7 +17,7 @@ export function Screen({ header, edges = ['top'], children }: ScreenProps): Reac
 
   return (
     <View
-      className="flex-1 bg-background"
+      className="flex-1 overflow-hidden bg-background"
       style={{
         paddingTop: edges.includes('top') ? insets.top : 0,
         paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
@@ -27,6 +27,8 @@ export function Screen({ header, edges = ['top'], children }: ScreenProps): Reac
     >
       <OfflineBanner />
       <View className="w-full max-w-readable flex-1 self-center">
+        {/* The edges lie outside the column, so they show only on a wider screen. */}
+        <View className="pointer-events-none absolute -inset-x-px inset-y-0 border-x border-border" />
         {header}
         {children}
       </View>
