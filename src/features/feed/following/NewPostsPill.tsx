@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { use } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
 import { useAccountScope } from '@/auth/AccountScope';
 import { Button } from '@/components/Button';
@@ -15,6 +16,9 @@ import { jumpToTop } from './timelineJumps';
 import { countItemsAbove } from './timelineRows';
 import type { TimelineRow } from './timelineRows';
 import { useTimelineState } from './timelineStore';
+
+/** A fling passes a post in almost every frame, which is faster than anyone reads the count. */
+const COUNT_UPDATE_INTERVAL_MS = 200;
 
 interface NewPostsPillProps {
   rows: TimelineRow[];
@@ -32,7 +36,10 @@ export function NewPostsPill({ rows, newerItemCount, onBeforeJump }: NewPostsPil
     onError: showErrorToast,
   });
   const loadedItemCount = useTimelineState(({ viewport }) => countItemsAbove(rows, viewport));
-  const postCount = loadedItemCount + newerItemCount;
+  const [postCount] = useDebounce(loadedItemCount + newerItemCount, COUNT_UPDATE_INTERVAL_MS, {
+    leading: true,
+    maxWait: COUNT_UPDATE_INTERVAL_MS,
+  });
 
   const isPageActive = use(ActivePageContext);
   useTabReselect(() => {
