@@ -1,4 +1,5 @@
 import type { CollectionEmbed, LinkEmbed, UnavailableEmbed } from '@/api/generated/types.gen';
+import { parseWebUrl } from '@/navigation/parseLink';
 
 const COLLECTION_NOUNS = { feed: 'Feed', list: 'List', starterPack: 'Starter pack' };
 
@@ -16,5 +17,5 @@ export function describeCollection({ kind, creator }: CollectionEmbed): string {
 }
 
 export function getLinkHost({ uri }: LinkEmbed): string {
-  return new URL(uri).hostname.replace(/^www\./, '');
+  return parseWebUrl(uri)?.hostname.replace(/^www\./, '') ?? uri;
 }
