@@ -1,4 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
+import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 
@@ -55,7 +56,7 @@ export function TimelineList({ timelineWindow }: { timelineWindow: TimelineWindo
   const [initialScroll] = useState(() =>
     getInitialScroll(rows, getTimelineStore(did).getState().viewport),
   );
-  const { listProps, flushPosition } = usePositionTracking(listRef);
+  const { listProps, flushPosition } = usePositionTracking(listRef, rows);
   const refreshProps = usePullToRefresh(refreshPages);
   useEdgePaging(query, rows);
 
@@ -77,7 +78,7 @@ export function TimelineList({ timelineWindow }: { timelineWindow: TimelineWindo
             icon="people-outline"
             title="It's quiet here"
             message="Posts from the people you follow will appear here."
-            action={{ label: 'Check again', onPress: refreshProps.onRefresh }}
+            action={{ label: 'Find people to follow', onPress: () => router.navigate('/explore') }}
           />
         }
         ListFooterComponent={

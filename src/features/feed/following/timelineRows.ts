@@ -52,10 +52,15 @@ function getRowsByPostUri(rows: TimelineRow[]): Map<string, ItemRow> {
   return rowIndex;
 }
 
+export function findMatchingRow(rows: TimelineRow[], anchor: Anchor): ItemRow | undefined {
+  const row = getRowsByPostUri(rows).get(anchor.postUri);
+  return row && matchesAnchor(row.item, anchor) ? row : undefined;
+}
+
 /** Returns the anchor's row or, if that item has been removed, the nearest older one. */
 export function findAnchorRow(rows: TimelineRow[], anchor: Anchor): ItemRow | undefined {
-  const postRow = getRowsByPostUri(rows).get(anchor.postUri);
-  if (postRow && matchesAnchor(postRow.item, anchor)) return postRow;
+  const matchingRow = findMatchingRow(rows, anchor);
+  if (matchingRow) return matchingRow;
 
   const itemRows = rows.filter(isItemRow);
   return itemRows.find(({ item }) => item.sortedAt < anchor.sortedAt) ?? itemRows.at(-1);

@@ -1,5 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useRef } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
 import type { RefObject } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
@@ -8,6 +9,8 @@ import { useAppStateChange } from '@/hooks/useAppStateChange';
 
 import type { Anchor } from './anchor';
 import { savePosition } from './savePosition';
+import { findMatchingRow } from './timelineRows';
+import type { TimelineRow } from './timelineRows';
 import { getTimelineStore } from './timelineStore';
 import { isUserScroll, readViewportAnchor } from './viewportAnchor';
 
@@ -20,7 +23,10 @@ interface PositionTracking {
 }
 
 /** Follows the viewport, and saves it once the user's scrolling has stopped. */
-export function usePositionTracking(listRef: RefObject<LegendListRef | null>): PositionTracking {
+export function usePositionTracking(
+  listRef: RefObject<LegendListRef | null>,
+  rows: TimelineRow[],
+): PositionTracking {
   const scope = useAccountScope();
   const timelineStore = getTimelineStore(scope.did);
   const isReadyRef = useRef(false);
@@ -28,14 +34,19 @@ export function usePositionTracking(listRef: RefObject<LegendListRef | null>): P
   const restingAnchorRef = useRef<Anchor | null>(null);
 
   const saveAfterDelay = useDebouncedCallback((anchor: Anchor, scrolledAtMs: number) => {
-    if (isUserScroll(restingAnchorRef.current, anchor, hasGestureRef.current)) {
+    const restingAnchor = restingAnchorRef.current;
+    // Removing the resting item changes the anchor without any input.
+    const startAnchor =
+      restingAnchor && findMatchingRow(rows, restingAnchor) ? restingAnchor : null;
+    if (isUserScroll(startAnchor, anchor, hasGestureRef.current)) {
       savePosition(scope, anchor, scrolledAtMs);
     }
     restingAnchorRef.current = anchor;
     hasGestureRef.current = false;
   }, POSITION_SAVE_DELAY_MS);
 
-  useEffect(() => () => saveAfterDelay.flush(), [saveAfterDelay]);
+  // The cleanup also runs when another screen opens, such as Catch up, which reads the position.
+  useFocusEffect(useCallback(() => () => saveAfterDelay.flush(), [saveAfterDelay]));
 
   useAppStateChange((isForeground) => {
     if (isForeground) return;

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { FeedPage } from '@/api/generated/types.gen';
 import { useAccountScope } from '@/auth/AccountScope';
+import { getPublishedPostStore } from '@/features/posts/state/publishedPost';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 
 import { getTimelineQueryOptions, requestRecount } from './timelineQuery';
@@ -31,6 +32,9 @@ export function useTimelinePages(timelineWindow: TimelineWindow): TimelinePages 
     if (timelineWindow.isCached) void refreshPages();
   });
   useEffect(() => refreshCachedPages(), []);
+
+  const handlePublish = useEffectEvent(() => void refreshPages());
+  useEffect(() => getPublishedPostStore(scope.did).subscribe(() => handlePublish()), [scope]);
 
   useAppStateChange((isForeground) => {
     if (isForeground) void refreshPages();
