@@ -8,6 +8,8 @@ import { buildThread, buildThreadEntry, buildThreadReply } from '@/testing/threa
 
 import { ThreadScreen } from './ThreadScreen';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 const FOCUSED = buildThreadEntry('A0');
 
 let backend, services, scope;

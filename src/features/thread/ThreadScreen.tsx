@@ -10,6 +10,7 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { PostListSkeleton } from '@/features/posts/PostListSkeleton';
+import { useVisibleThread } from '@/features/posts/state/visibleThread';
 import { getArchiveThreadRoute } from '@/navigation/routes';
 
 import { ReplyBar } from './ReplyBar';
@@ -34,6 +35,7 @@ export function ThreadScreen({ postUri }: { postUri: string }): ReactNode {
   const thread = useThread(postUri);
   const focused = thread.rows.find((row) => row.type === 'focused')?.entry;
   const post = getEntryPost(focused);
+  useVisibleThread(postUri);
 
   return (
     <Screen
