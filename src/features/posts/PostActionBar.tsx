@@ -27,7 +27,7 @@ export function PostActionBar({ post, engagement }: PostActionBarProps): ReactNo
   const { scope } = context;
   // With stable handlers, the buttons do not render when their row is recycled.
   const getPost = useLatest(post);
-  const { isLiked, isReposted, isSaved, likeCount, repostCount } = engagement;
+  const { isLiked, isReposted, isSaved, likeCount, replyCount, repostCount } = engagement;
   const likeTone = isLiked ? 'like' : 'muted';
   const repostTone = isReposted ? 'repost' : 'muted';
   // Only the row that was pressed mounts an animated view.
@@ -55,7 +55,7 @@ export function PostActionBar({ post, engagement }: PostActionBarProps): ReactNo
       </CountButton>
       <CountButton
         label="Reply"
-        count={post.replyCount}
+        count={replyCount}
         badge={post.isReplyDisabled && <Icon name="lock-closed" size={11} tone="muted" />}
         tone="muted"
         onPress={() => openReplyComposer(scope, getPost())}

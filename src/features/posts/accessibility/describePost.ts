@@ -93,7 +93,7 @@ export function describePost(
     expandAge(age),
     post.isEdited && 'Edited',
     engagement.likeCount > 0 && formatQuantity(engagement.likeCount, 'like'),
-    post.replyCount > 0 && formatQuantity(post.replyCount, 'reply', 'replies'),
+    engagement.replyCount > 0 && formatQuantity(engagement.replyCount, 'reply', 'replies'),
     engagement.repostCount > 0 && formatQuantity(engagement.repostCount, 'repost'),
     engagement.isLiked && 'Liked',
     engagement.isReposted && 'Reposted',

@@ -1,10 +1,12 @@
 import type { Post } from '@/api/generated/types.gen';
 import { deletePost } from '@/api/posts';
+import { getServerTime } from '@/api/serverClock';
 import type { AccountScope } from '@/auth/AccountScope';
 import { confirmAction } from '@/components/dialog';
 import { showErrorToast, showToast } from '@/components/toast';
 
 import { markPostDeleted } from '../state/deletedPosts';
+import { recordReplyCountChange } from '../state/replyCounts';
 
 export async function deleteOwnPost(
   { did, api, queryClient }: AccountScope,
@@ -18,11 +20,16 @@ export async function deleteOwnPost(
   });
   if (!isConfirmed) return;
 
+  const requestedAtMs = getServerTime();
   try {
     await deletePost(api, post.uri);
     markPostDeleted(did, post.uri);
+    if (post.replyParentUri) {
+      recordReplyCountChange(did, { parentUri: post.replyParentUri, delta: -1, requestedAtMs });
+    }
     showToast({ message: 'Post deleted' });
-    await queryClient.invalidateQueries({ queryKey: ['profile', did] });
+    // The user's own profile is cached under a DID or a handle.
+    await queryClient.invalidateQueries({ queryKey: ['profile'] });
   } catch (error) {
     showErrorToast(error);
   }

@@ -9,6 +9,7 @@ import { copyToClipboard } from '@/components/copyToClipboard';
 import { showErrorToast } from '@/components/toast';
 import { getWebUrl } from '@/navigation/getWebUrl';
 import { getArchiveThreadRoute, getReportRoute, getSendPostRoute } from '@/navigation/routes';
+import { expandShortenedLinks } from '@/utils/expandShortenedLinks';
 
 import { deleteOwnPost } from './deleteOwnPost';
 import { openQuoteComposer } from './openComposer';
@@ -36,15 +37,6 @@ function buildTextActions(context: PostContext, post: Post): SheetAction[] {
       onPress: () => copyToClipboard(expandShortenedLinks(post), 'Text copied'),
     },
   ];
-}
-
-/** A shortened link would not work where it is pasted. */
-function expandShortenedLinks({ segments }: Post): string {
-  return segments
-    .map((segment) =>
-      segment.type === 'link' && segment.text.endsWith('...') ? segment.uri : segment.text,
-    )
-    .join('');
 }
 
 function buildAuthorActions(scope: AccountScope, post: Post): SheetAction[] {

@@ -8,6 +8,8 @@ import { buildCacheKey } from '@/storage/deviceStorage';
 import { memoizeByAccount } from '@/storage/instanceCache';
 import { createPersistedStore } from '@/storage/persistedStore';
 
+import { useReplyCount } from './replyCounts';
+
 /** About the number of posts in the cached pages of Following. */
 export const MAX_TOGGLED_POST_COUNT = 300;
 /** A post that is fetched this soon after a write may not reflect the write yet. */
@@ -35,6 +37,7 @@ export interface PostEngagement {
   isReposted: boolean;
   isSaved: boolean;
   likeCount: number;
+  replyCount: number;
   repostCount: number;
 }
 
@@ -123,16 +126,18 @@ function computeEngagement(
     isReposted: isOn('repost'),
     isSaved: isOn('save'),
     likeCount: adjustCount(post.likeCount, 'like'),
+    replyCount: post.replyCount,
     repostCount: adjustCount(post.repostCount, 'repost'),
   };
 }
 
-/** Re-renders only when a toggle of this post changes. */
+/** Re-renders only when a toggle or the reply count of this post changes. */
 export function useEngagement(post: Post): PostEngagement {
   const { did } = useAccountScope();
   const confirmed = useStore(getConfirmedStore(did), (state) => state[post.uri]);
   const pending = useStore(getPendingStore(did), (state) => state[post.uri]);
-  return computeEngagement(post, confirmed, pending);
+  const replyCount = useReplyCount(post);
+  return { ...computeEngagement(post, confirmed, pending), replyCount };
 }
 
 /** For filtering a list. Re-renders when a toggle of any post changes. */
