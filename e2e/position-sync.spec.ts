@@ -36,20 +36,22 @@ test("a second device opens on the first device's post", async ({ page, openDevi
 });
 
 const backlogScenarios = [
-  { name: 'is unchanged', expectedNumber: SAVED_POST },
+  { name: 'is unchanged', expectedNumber: SAVED_POST, expectedCount: '1,539' },
   {
     name: 'was deleted',
     expectedNumber: SAVED_POST - 1,
+    expectedCount: '1,539',
     changeSavedPost: () => controlNetwork('deleteRecord', savedPostRef),
   },
   {
     name: 'was reposted',
     expectedNumber: SAVED_POST,
+    expectedCount: '1,540',
     changeSavedPost: () => putRecords(author, 'app.bsky.feed.repost', [{ subject: savedPostRef }]),
   },
 ];
 
-for (const { name, expectedNumber, changeSavedPost } of backlogScenarios) {
+for (const { name, expectedNumber, expectedCount, changeSavedPost } of backlogScenarios) {
   test(`both devices open below 1,500 new posts when the saved post ${name}`, async ({
     page,
     openDevice,
@@ -65,7 +67,7 @@ for (const { name, expectedNumber, changeSavedPost } of backlogScenarios) {
 
     await expectTopPost(tablet, { number: expectedNumber });
     await expect(page.getByText(`Entry ${expectedNumber}.`)).toBeInViewport();
-    await expect(page.getByRole('button', { name: /^1,5(39|40) new posts$/ })).toBeVisible();
+    await expect(tablet.getByRole('button', { name: `${expectedCount} new posts` })).toBeVisible();
   });
 }
 
