@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { buildRichText } from '../../src/modules/rich-text/rich-text.service.js';
+import { getTestAppContext } from '../support/test-backend.js';
 import { createTestAccount, generateHandle } from '../support/test-user.js';
 
 const account = await createTestAccount();
@@ -8,7 +9,7 @@ const account = await createTestAccount();
 it('resolves a handle in any letter case', async () => {
   const text = `@${account.handle.toUpperCase()}`;
 
-  const { facets } = await buildRichText(account, [{ type: 'mention', text }]);
+  const { facets } = await buildRichText({ app: getTestAppContext() }, [{ type: 'mention', text }]);
 
   expect(facets).toMatchObject([{ features: [{ did: account.did }] }]);
 });
@@ -16,5 +17,7 @@ it('resolves a handle in any letter case', async () => {
 it('leaves an unknown handle as plain text', async () => {
   const text = `@${generateHandle()}`;
 
-  expect(await buildRichText(account, [{ type: 'mention', text }])).toEqual({ text });
+  expect(await buildRichText({ app: getTestAppContext() }, [{ type: 'mention', text }])).toEqual({
+    text,
+  });
 });

@@ -53,3 +53,15 @@ it('runs an update that is queued behind a failed one', async () => {
 
   expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled']);
 });
+
+it("does not give one session the failure of another session's read", async () => {
+  const did = 'did:web:two-sessions.example.com';
+  const revokedAccount = { did, client: { xrpc: () => Promise.reject(new Error('revoked')) } };
+
+  const results = await Promise.allSettled([
+    readCachedPreferences(revokedAccount),
+    readCachedPreferences({ ...account, did }),
+  ]);
+
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+});

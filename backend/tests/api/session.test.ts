@@ -150,3 +150,14 @@ describe('DELETE /session', () => {
     expect((await postRefresh(tablet.session)).status).toBe(200);
   });
 });
+
+describe('DELETE /account-data', () => {
+  it("ends the sessions of the account's other devices", async () => {
+    const user = await createTestUser();
+    const otherDevice = await signIn(user);
+
+    await user.api.delete('/account-data').expect(204);
+
+    expectError(await otherDevice.api.get('/archives'), 401, 'SESSION_REVOKED');
+  });
+});
