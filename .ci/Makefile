@@ -2,7 +2,8 @@
 
 INSTALL_STEPS := install-system install-node-24 install-app install-backend install-interop
 # make starts steps in this order, so the unit tests overlap the export, not the browser tests.
-CHECK_STEPS := export-release test lint typecheck knip format prebuild test-e2e test-interop
+CHECK_STEPS := export-release test lint typecheck knip format prebuild production-backend \
+	test-e2e test-interop
 
 .PHONY: install check generate-api $(INSTALL_STEPS) $(CHECK_STEPS)
 
@@ -60,6 +61,9 @@ format:
 
 prebuild:
 	node .ci/check-prebuild.mjs
+
+production-backend:
+	.ci/check-production-backend
 
 # The Hermes compiler has no build for Linux on Arm.
 BYTECODE_FLAG := $(if $(filter aarch64,$(shell uname -m)),--no-bytecode)
