@@ -17,8 +17,9 @@ export async function callChat(user: TestUser, method: string, body?: object) {
     },
     body: JSON.stringify(body),
   });
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`${method} answered ${response.status}: ${await response.text()}`);
+  }
   return response.json();
 }
 

@@ -14,8 +14,9 @@ interface ConversationAvatarProps {
 export function ConversationAvatar({ conversation, size }: ConversationAvatarProps): ReactNode {
   const [firstMember, secondMember] = conversation.members;
   if (!conversation.group) return <Avatar uri={firstMember?.avatarUrl} size={size} />;
-  if (!firstMember || !secondMember)
+  if (!firstMember || !secondMember) {
     return <Avatar uri={undefined} size={size} fallbackIcon="people" />;
+  }
 
   const pairedSize = Math.round(size * PAIRED_AVATAR_RATIO);
   return (

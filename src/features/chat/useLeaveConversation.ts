@@ -11,8 +11,9 @@ import { recordConversation } from './live/liveChanges';
 
 function describeConsequence({ group }: Conversation): string {
   if (!group) return 'The chat is removed for you. The other person keeps it.';
-  if (group.isOwner)
+  if (group.isOwner) {
     return 'You own this group, so leaving locks it: nobody can send more messages.';
+  }
   return "You'll need a new invite to come back.";
 }
 

@@ -29,9 +29,9 @@ interface ActivityCardProps {
 
 function openSubject(scope: AccountScope, { newest, post }: NotificationGroup): void {
   if (post) openThread(scope, post);
-  else if (newest.reason === 'like' && newest.subjectUri)
+  else if (newest.reason === 'like' && newest.subjectUri) {
     router.push(getFeedRoute(newest.subjectUri));
-  else openProfile(newest.author.did);
+  } else openProfile(newest.author.did);
 }
 
 /** A notification that is not a post of its own, such as likes or a follow. One screen reader stop. */

@@ -15,8 +15,9 @@ async function findLinkedPostUri(
   if (!postUrl) return undefined;
   try {
     const postUri = await resolvePostUri(api, postUrl);
-    if (postUri)
+    if (postUri) {
       await queryClient.fetchQuery({ ...getPostQueryOptions(api, postUri), networkMode: 'always' });
+    }
     return postUri;
   } catch {
     return undefined;

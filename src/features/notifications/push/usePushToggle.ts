@@ -37,8 +37,9 @@ function revertChange(did: string, change: CategoryChange): void {
 
 function showFailure(error: Error): void {
   if (error instanceof ApiError) showErrorToast(error);
-  else
+  else {
     showToast({ icon: 'alert-circle-outline', message: "Couldn't set up alerts on this device." });
+  }
 }
 
 export function usePushToggle(): PushToggle {

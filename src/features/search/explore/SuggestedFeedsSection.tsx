@@ -19,8 +19,9 @@ interface FeedsProps {
 }
 
 function Feeds({ feeds, layout }: FeedsProps): ReactNode {
-  if (layout === 'rows')
+  if (layout === 'rows') {
     return feeds.map((feed) => <SuggestedFeedRow key={feed.uri} feed={feed} />);
+  }
 
   return (
     <ScrollView
