@@ -7,7 +7,8 @@ import { AccountProvider } from '@/auth/AccountScope';
 import { useServices } from '@/services/DeviceServices';
 import { deleteUnusedDraftFiles, retainDraftFiles } from '@/storage/draftsCleanup';
 
-import { saveChanges, selectHasUnsavedChanges } from './editorStore';
+import { saveWithToast } from './editorActions';
+import { selectHasUnsavedChanges } from './editorStore';
 import type { Editor, EditorState } from './editorStore';
 
 const EditorContext = createContext<Editor | null>(null);
@@ -27,7 +28,7 @@ export function EditorProvider({ editor, children }: EditorProviderProps): React
     const releaseFiles = retainDraftFiles(editor.getState().draft.id);
     return () => {
       // A link, an account switch or an ended session removes the screen without a question.
-      if (selectHasUnsavedChanges(editor.getState())) void saveChanges(editor);
+      if (selectHasUnsavedChanges(editor.getState())) void saveWithToast(editor);
       releaseFiles();
       void deleteUnusedDraftFiles(draftFiles);
     };

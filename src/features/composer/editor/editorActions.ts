@@ -65,16 +65,20 @@ export async function removePost(editor: Editor, postId: string): Promise<void> 
   updateDraft(editor, { posts: posts.filter(({ id }) => id !== postId) });
 }
 
-export async function saveAndClose(editor: Editor): Promise<void> {
-  if (!(await saveChanges(editor))) return;
-  closeEditor(editor);
+/** Resolves to false if the device is full. */
+export async function saveWithToast(editor: Editor): Promise<boolean> {
+  if (!(await saveChanges(editor))) return false;
   const author = getAccounts().find(({ did }) => did === editor.getState().draft.accountDid);
   const isOtherAccount = author && !author.isActive;
   showToast({ message: isOtherAccount ? `Draft saved for @${author.handle}` : 'Draft saved' });
+  return true;
+}
+
+export async function saveAndClose(editor: Editor): Promise<void> {
+  if (await saveWithToast(editor)) closeEditor(editor);
 }
 
 async function closeEmptiedDraft(editor: Editor): Promise<void> {
-  Keyboard.dismiss();
   const choice = await showDialog({
     title: 'Delete this draft?',
     message: "You've removed everything from it.",
@@ -103,7 +107,6 @@ export async function requestClose(editor: Editor): Promise<void> {
     return;
   }
 
-  Keyboard.dismiss();
   const choice = await showDialog({
     title: isSavedDraft ? 'Save your changes?' : 'Save this as a draft?',
     message: 'You can finish it later from Drafts.',
