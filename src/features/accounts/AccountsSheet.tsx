@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,7 +11,6 @@ import { IconButton } from '@/components/IconButton';
 import { MenuRow } from '@/components/MenuRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { waitForModalDismissal } from '@/components/waitForModalDismissal';
 import { navigateBack } from '@/navigation/navigateBack';
 
 import { AccountRow } from './AccountRow';
@@ -30,7 +28,6 @@ export function AccountsSheet(): ReactNode {
   const currentAccount = useCurrentAccount();
   const switchAccount = useSwitchAccount();
   const signOut = useSignOut();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function selectAccount({ did, isActive, isSessionRevoked }: Account): void {
     if (isActive) navigateBack();
@@ -39,13 +36,8 @@ export function AccountsSheet(): ReactNode {
   }
 
   async function handleSignOut(): Promise<void> {
-    setIsConfirming(true);
-    await waitForModalDismissal();
     if (await confirmSignOut(currentAccount)) await signOut(currentAccount.did);
-    else setIsConfirming(false);
   }
-
-  if (isConfirming) return null;
 
   return (
     <Sheet title={TITLE} isTitleVisible={false} onClose={navigateBack}>
