@@ -3,7 +3,7 @@ import { Pressable as NativePressable } from 'react-native';
 
 const FEEDBACK_CLASSES = {
   fade: 'active:opacity-60',
-  scale: 'active:opacity-80 motion-safe:active:scale-[0.98]',
+  scale: 'active:opacity-80 motion-allowed:active:scale-[0.98]',
   highlight: 'active:bg-surfaceSubtle',
   none: '',
 };
