@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { stallRequests } from './screenshots/capture';
 import { disconnectBackend, signIn } from './support/app';
 import { createFeed, pinFeeds } from './support/feeds';
 import { controlNetwork, createReaderAndAuthor, createUser } from './support/network';
 import { expect, test } from './support/test';
 import { createNumberedPosts, expectTopPost, scrollToPost } from './support/timeline';
+import { swipeLeft } from './support/touch';
 
 async function signInWithPinnedFeeds(page: Page) {
   const [{ reader, author }, creator] = await Promise.all([createReaderAndAuthor(), createUser()]);
@@ -22,27 +24,12 @@ async function expectFeedTabs(page: Page, names: string[]) {
   );
 }
 
-async function swipeToNextFeed(page: Page) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: [{ x: 340, y: 400 }],
-  });
-  for (let x = 320; x >= 20; x -= 20) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: [{ x, y: 400 }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
 test('each feed keeps its scroll offset across swipes and taps', async ({ page }) => {
   await signInWithPinnedFeeds(page);
   const followingPost = await scrollToPost(page, 20);
   const mapsPost = page.getByText('Item 12 in Maps');
 
-  await swipeToNextFeed(page);
+  await swipeLeft(page);
   await expect(page.getByRole('tab', { name: 'Maps', selected: true })).toBeVisible();
   await page.getByText('Item 1 in Maps').hover();
   await page.mouse.wheel(0, 1200);
@@ -73,6 +60,32 @@ test('reordering changes the strip, also offline after a restart, and leaves Fol
   await disconnectBackend(page);
   await page.reload();
   await expectFeedTabs(page, ['Following', 'Trains', 'Maps']);
+});
+
+test('a tap on the Home tab scrolls the selected feed to its top', async ({ page }) => {
+  await signInWithPinnedFeeds(page);
+  await page.getByRole('tab', { name: 'Maps' }).click();
+  await page.getByText('Item 1 in Maps').hover();
+  await page.mouse.wheel(0, 1200);
+  await expect(page.getByText('Item 12 in Maps')).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Home', exact: true }).click();
+
+  await expect(page.getByText('Item 1 in Maps')).toBeInViewport();
+});
+
+test('a mute and its undo apply to a feed without fetching it again', async ({ page }) => {
+  const { creator } = await signInWithPinnedFeeds(page);
+  const post = page.getByRole('article', { name: /Item 1 in Trains/ });
+  await page.getByRole('tab', { name: 'Trains' }).click();
+  await post.getByRole('button', { name: 'Post options' }).click();
+  await stallRequests(page, '/feeds/*/items*');
+
+  await page.getByRole('button', { name: `Mute @${creator.handle}` }).click();
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(post).toBeVisible();
 });
 
 test('unpinning the selected feed returns to Following', async ({ page }) => {

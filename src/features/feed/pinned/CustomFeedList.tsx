@@ -1,4 +1,6 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { use, useRef } from 'react';
 import type { ReactNode } from 'react';
 
 import { fetchFeedPage } from '@/api/feedItems';
@@ -7,7 +9,10 @@ import { cursorPagingOptions, flattenPages } from '@/api/paging';
 import { useAccountScope } from '@/auth/AccountScope';
 import { EmptyState } from '@/components/EmptyState';
 import type { ListProps } from '@/components/List';
+import { ActivePageContext } from '@/features/posts/embeds/videoVisibility';
 import { FeedItemList } from '@/features/posts/FeedItemList';
+import { useRecheckedItems } from '@/features/posts/moderation/useRecheckedItems';
+import { useTabReselect } from '@/hooks/useTabReselect';
 
 interface CustomFeedListProps extends Pick<
   ListProps<FeedItem>,
@@ -29,11 +34,20 @@ export function CustomFeedList({ feedUri, ...listProps }: CustomFeedListProps): 
     // Opening the preview of a pinned feed must not reorder its page on Home.
     staleTime: Infinity,
   });
+  const loadedItems = flattenPages(query.data?.pages, (item) => item.post.uri);
+  const items = useRecheckedItems(feedUri, loadedItems);
+
+  const listRef = useRef<LegendListRef>(null);
+  const isPageActive = use(ActivePageContext);
+  useTabReselect(() => {
+    if (isPageActive) void listRef.current?.scrollToOffset({ offset: 0 });
+  });
 
   return (
     <FeedItemList
+      ref={listRef}
       query={query}
-      items={flattenPages(query.data?.pages, (item) => item.post.uri)}
+      items={items}
       emptyState={
         <EmptyState
           icon="newspaper-outline"

@@ -4,8 +4,9 @@ import { recheckAllItems } from './followingRecheck';
 
 /** The resources whose responses hold moderated posts or people. */
 const MODERATED_RESOURCES = [
+  'catchUpItems',
   'conversations',
-  'feed',
+  'feedRecheck',
   'notifications',
   'post',
   'postActivity',
