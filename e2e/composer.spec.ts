@@ -1,4 +1,4 @@
-import { signInForCapture } from './screenshots/capture';
+import { signInForCapture, stallRequests } from './screenshots/capture';
 import { disconnectBackend, reconnectBackend, signIn } from './support/app';
 import {
   getButton,
@@ -104,7 +104,17 @@ test('a retry after a lost response leaves one post', async ({ page }) => {
   expect(await listPostRecords(user)).toHaveLength(1);
 });
 
-test('unsaved text survives a restart, and Undo restores a swiped draft', async ({ page }) => {
+test('a restart while typing offers to continue the post', async ({ page }) => {
+  await signIn(page, await createUser());
+  await openComposer(page, 'Half a thought');
+
+  await page.goto('/');
+  await getButton(page, 'Continue').click();
+
+  await expect(getTextField(page)).toHaveValue('Half a thought');
+});
+
+test('Undo restores a swiped draft', async ({ page }) => {
   await signIn(page, await createUser());
   await openComposer(page, 'Half a thought');
   await page.goto('/drafts');
@@ -128,6 +138,29 @@ test('a reply appears at once in its thread', async ({ page }) => {
   await getButton(page, 'Post').click();
 
   await expect(page.getByRole('article').filter({ hasText: 'past the old mill' })).toBeVisible();
+});
+
+test("a reply raises the count on its parent's card in Following", async ({ page }) => {
+  const { reader, author } = await createReaderAndAuthor();
+  await createPost(author, 'Which side is the path on?');
+  await signIn(page, reader);
+  await expect(page.getByRole('article')).toBeVisible();
+  await stallRequests(page, '/feeds/following/items*');
+
+  await getButton(page, 'Reply').click();
+  await getTextField(page).fill('North, past the old mill.');
+  await getButton(page, 'Post').click();
+
+  await expect(page.getByRole('article', { name: /1 reply/ })).toBeVisible();
+});
+
+test('a new post reaches Following without a refresh', async ({ page }) => {
+  await signIn(page, await createUser());
+  await openComposer(page, 'First frost');
+
+  await getButton(page, 'Post').click();
+
+  await expect(page.getByRole('article', { name: /First frost/ })).toBeVisible();
 });
 
 test('a thread posts with a video, a link card, a language and a reply restriction', async ({

@@ -89,6 +89,14 @@ test('a right-to-left name leaves the handle and the age in order', async ({ pag
   expect(handle.x).toBeLessThan(age.x);
 });
 
+test('a link whose text names another host asks first', async ({ page }) => {
+  await openSeedPosts(page, 'Our winter reading list');
+
+  await page.getByRole('link', { name: 'library.example/winter' }).click();
+
+  await expect(page.getByRole('dialog')).toContainText('it opens newsletter.example');
+});
+
 test('the viewer pages by button and by swipe', async ({ page }) => {
   await openSeedPosts(page, 'One year at the hut');
   await getButton(page, 'View image 2 of 8').click();

@@ -3,10 +3,11 @@ import path from 'node:path';
 import { getProfileTab } from './support/accounts';
 import { signIn } from './support/app';
 import { ROOT_DIRECTORY } from './support/environment';
-import { createPost, createUser } from './support/network';
+import { createPost, createReaderAndAuthor, createUser } from './support/network';
 import { openProfile } from './support/profile';
 import { expect, test } from './support/test';
 import { createNumberedPosts } from './support/timeline';
+import { swipeLeft } from './support/touch';
 
 test('following an account adds the user to its followers', async ({ page }) => {
   const [user, target] = await Promise.all([createUser(), createUser('Ash')]);
@@ -47,13 +48,46 @@ test('a swipe changes the tab and leaves the pinned tabs in place', async ({ pag
   await expect(repliesTab).toBeInViewport();
   const { y: pinnedTop } = await repliesTab.boundingBox();
 
-  await page.mouse.move(320, 500);
-  await page.mouse.down();
-  await page.mouse.move(60, 500, { steps: 6 });
-  await page.mouse.up();
+  await swipeLeft(page);
 
   await expect(page.getByText('No replies to show')).toBeInViewport();
   await expect.poll(async () => (await repliesTab.boundingBox()).y).toBeCloseTo(pinnedTop, 0);
+});
+
+test('the own profile shows a repost and an unfollow made since the last visit', async ({
+  page,
+}) => {
+  const { reader, author } = await createReaderAndAuthor();
+  await createPost(author, 'A post');
+  await signIn(page, reader);
+  await getProfileTab(page).click();
+  await page.getByRole('button', { name: '1 Following' }).click();
+
+  await page.getByRole('button', { name: 'Following Ash' }).click();
+  await page.getByRole('button', { name: 'Home', exact: true }).click();
+  await page.getByRole('button', { name: 'Repost', exact: true }).click();
+  await Promise.all([
+    page.waitForEvent('requestfinished', (request) => request.url().endsWith('/repost')),
+    page.getByRole('dialog').getByRole('button', { name: 'Repost' }).click(),
+  ]);
+  await getProfileTab(page).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: '0 Following' })).toBeVisible();
+  await expect(page.getByTestId('profile-list').getByRole('article')).toContainText('A post');
+});
+
+test("deleting a post lowers the profile's count", async ({ page }) => {
+  const user = await createUser();
+  await createPost(user, 'Posted in haste.');
+  await signIn(page, user);
+  await openProfile(page, user.handle);
+
+  await page.getByRole('button', { name: 'Post options' }).click();
+  await page.getByRole('button', { name: 'Delete post' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByTestId('profile-list')).toContainText('0Posts');
 });
 
 test.describe('Edit profile', () => {

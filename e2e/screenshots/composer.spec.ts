@@ -67,6 +67,10 @@ test('composer', async ({ page }) => {
 
   await getTextField(page).fill('The ridge goes on and on. '.repeat(12));
   await captureScreen(page, 'composer-over-limit');
+
+  await page.goto('/');
+  await expect(getButton(page, 'Continue')).toBeVisible();
+  await captureScreen(page, 'drafts-recovered');
 });
 
 test('composer, posting', async ({ page }) => {
@@ -124,6 +128,7 @@ test('mini composer', async ({ page }) => {
   await shareText(page, getPostWebUrl(post.author, post.uri));
   await expect(getButton(page, 'Remove quote')).toBeVisible();
   await captureScreen(page, 'share');
+  await getButton(page, 'Remove quote').click();
 
   await stallRequests(page, '/link-card*');
   await shareText(page, 'https://skywatch.example/aurora-tonight');

@@ -1,4 +1,5 @@
 import { captureScreen, failRequests, signInForCapture, stallRequests } from './capture';
+import { captureFallbacks } from './captureFallbacks';
 import { addAccount, getProfileTab, openAccountsSheet, switchAccount } from '../support/accounts';
 import { disconnectBackend, jonas, maya } from '../support/app';
 import { controlNetwork, createUser } from '../support/network';
@@ -75,6 +76,11 @@ test('profile, without content', async ({ page }) => {
   await page.reload();
   await expect(page.getByText('No posts to show')).toBeVisible();
   await captureScreen(page, 'profile-empty');
+
+  await page.getByRole('button', { name: 'Followers' }).click();
+  await expect(page.getByText('No followers yet')).toBeVisible();
+  await captureScreen(page, 'profile-followers-empty');
+  await captureFallbacks(page, 'profile-followers', '/profiles/*/connections/*');
 });
 
 test('accounts', async ({ page }) => {

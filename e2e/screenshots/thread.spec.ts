@@ -24,7 +24,7 @@ test('thread', async ({ page }) => {
 
   await stallRequests(page, '/threads/*');
   await page.getByTestId('highlighted-reply').getByRole('article').press('Enter');
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
   await captureScreen(page, 'thread-loading');
 
   await failRequests(page, '/threads/*');
