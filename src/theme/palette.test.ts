@@ -39,6 +39,16 @@ describe('createPalette', () => {
   });
 
   it.each([
+    ['light', '#FFFFFF'],
+    ['dim', '#000000'],
+    ['black', '#000000'],
+  ])('keeps a fill visible in %s when the accent is %s', (themeName, hex) => {
+    const { accent, background } = createPalette(themeName, hex);
+
+    expect(colord(accent).contrast(background)).toBeGreaterThanOrEqual(1.5);
+  });
+
+  it.each([
     ['light', 'accentTint', '#EEF8FB'],
     ['light', 'accentText', '#17738D'],
     ['light', 'onAccent', '#062730'],

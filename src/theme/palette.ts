@@ -15,6 +15,7 @@ export const ACCENT_PRESETS = {
 };
 
 const MIN_TEXT_CONTRAST = 4.5;
+const MIN_FILL_CONTRAST = 1.5;
 const LIGHTNESS_STEP = 0.02;
 const LIGHT_TINT_PERCENT = 10;
 const DARK_TINT_PERCENT = 13;
@@ -82,6 +83,15 @@ function adjustForContrast(hex: string, surfaces: string[], step: number): strin
   return color.toHex();
 }
 
+/** Moves an accent that would vanish on `background`, such as black on black, away from it. */
+function deriveAccent(accentHex: string, background: string): string {
+  const step = colord(background).isLight() ? -LIGHTNESS_STEP : LIGHTNESS_STEP;
+  let color = colord(accentHex);
+  while (color.contrast(background) < MIN_FILL_CONTRAST)
+    color = colord(color.lighten(step).toHex());
+  return color.toHex();
+}
+
 /** Returns the strongest tint on which every text colour stays readable. */
 function deriveTint(base: BaseColors, accent: string, maxPercent: number): string {
   const textColors = [base.foregroundMuted, base.like, base.repost, base.danger];
@@ -108,8 +118,9 @@ function deriveOnAccent(accent: string): string {
 }
 
 /** Derives the accent tokens from any hex colour so that all text reaches a contrast of 4.5:1. */
-export function createPalette(themeName: ThemeName, accent: string): Palette {
+export function createPalette(themeName: ThemeName, accentHex: string): Palette {
   const base = BASE_COLORS[themeName];
+  const accent = deriveAccent(accentHex, base.background);
   const isLightTheme = themeName === 'light';
   const accentTint = deriveTint(
     base,
