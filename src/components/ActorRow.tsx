@@ -20,7 +20,7 @@ export function ActorRow({ actor, onPress, trailing }: ActorRowProps): ReactNode
       <Pressable
         aria-label={`${actor.displayName}, @${actor.handle}`}
         onPress={onPress}
-        className="min-w-52 flex-1 flex-row gap-3 py-2.5"
+        className="min-w-48 flex-1 flex-row gap-3 py-2.5"
       >
         <Avatar uri={actor.avatarUrl} size={48} />
         <View className="flex-1 items-start justify-center">
