@@ -87,8 +87,9 @@ function adjustForContrast(hex: string, surfaces: string[], step: number): strin
 function deriveAccent(accentHex: string, background: string): string {
   const step = colord(background).isLight() ? -LIGHTNESS_STEP : LIGHTNESS_STEP;
   let color = colord(accentHex);
-  while (color.contrast(background) < MIN_FILL_CONTRAST)
+  while (color.contrast(background) < MIN_FILL_CONTRAST) {
     color = colord(color.lighten(step).toHex());
+  }
   return color.toHex();
 }
 
