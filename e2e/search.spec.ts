@@ -49,6 +49,15 @@ test('previews a suggested feed and pins it to Home', async ({ page }) => {
   await expect(page.getByRole('tab', { name: 'Landscapes' })).toBeVisible();
 });
 
+test('pressing the Explore tab again leaves the search', async ({ page }) => {
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(page.getByText('No posts found')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Explore', exact: true }).click();
+
+  await expect(page.getByText('Trending hashtags')).toBeVisible();
+});
+
 test('opens the target of a pasted link', async ({ page }) => {
   await page.getByRole('searchbox').fill('https://bsky.app/hashtag/caturday');
 

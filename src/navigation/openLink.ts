@@ -36,9 +36,11 @@ function findMismatchedHost(displayText: string, destination: URL): string | und
 async function confirmDestination(displayText: string, destination: URL): Promise<boolean> {
   const mismatchedHost = findMismatchedHost(displayText, destination);
   if (!mismatchedHost) return true;
+  // The phone's `URL` keeps a Unicode host, whose lookalike letters only encoding exposes.
+  const destinationHost = encodeURI(getSiteHost(destination));
   return confirmAction({
     title: 'This link goes somewhere else',
-    message: `It says ${mismatchedHost}, but it opens ${getSiteHost(destination)}.`,
+    message: `It says ${mismatchedHost}, but it opens ${destinationHost}.`,
     confirmLabel: 'Open link',
   });
 }

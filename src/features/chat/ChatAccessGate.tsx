@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useCurrentAccount } from '@/auth/AccountScope';
@@ -8,9 +8,20 @@ import { EmptyState } from '@/components/EmptyState';
 import { APP_PASSWORDS_URL } from '@/config/urls';
 import { openInBrowser } from '@/navigation/openLink';
 
+interface ChatAccessGateProps {
+  /** Closes a surrounding sheet, which would cover the Sign-in screen. */
+  onBeforeSignIn?: () => void;
+  children: ReactNode;
+}
+
 /** Explains the fix, in place of its children, if the app password lacks direct messages. */
-export function ChatAccessGate({ children }: PropsWithChildren): ReactNode {
+export function ChatAccessGate({ onBeforeSignIn, children }: ChatAccessGateProps): ReactNode {
   if (useCurrentAccount().hasChatAccess) return children;
+
+  function openSignIn(): void {
+    onBeforeSignIn?.();
+    router.push('/sign-in');
+  }
 
   return (
     <ScrollView contentContainerClassName="grow justify-center">
@@ -27,7 +38,7 @@ export function ChatAccessGate({ children }: PropsWithChildren): ReactNode {
         <Button
           variant="link"
           label="Sign in with the new password"
-          onPress={() => router.push('/sign-in')}
+          onPress={openSignIn}
           className="-mt-8"
         />
       </View>

@@ -5,7 +5,7 @@ import { hasErrorCode, isTransientError } from '@/api/ApiError';
 import { useAccountScope, useCurrentAccount } from '@/auth/AccountScope';
 import { useIsRealtimeConnected } from '@/realtime/useIsRealtimeConnected';
 
-import { useChatListCache } from './list/useConversations';
+import { useChatListCache } from './list/useChatListCache';
 import { subscribeToChatEvents, syncChat } from './live/chatEvents';
 
 /** Keeps the account's chats current while mounted. Renders nothing. */

@@ -1,13 +1,13 @@
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { useImperativeHandle, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { SearchField } from '@/components/SearchField';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
-import { useSetting } from '@/hooks/useSetting';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 
 import { ExploreSections } from './explore/ExploreSections';
 import { RecentSearchesSection } from './explore/RecentSearchesSection';
@@ -28,8 +28,7 @@ export function SearchView({ initialQuery }: { initialQuery: string }): ReactNod
   const input = useSearchInput(initialQuery);
   const [isSearching, setIsSearching] = useState(false);
   const isScreenFocused = useIsFocused();
-  const { width, fontScale } = useWindowDimensions();
-  const isLabelClipped = width < MIN_FULL_LABEL_WIDTH_PT * fontScale * useSetting('textScale');
+  const isLabelClipped = useScaledWidth() < MIN_FULL_LABEL_WIDTH_PT;
 
   function cancelSearch(): void {
     Keyboard.dismiss();

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Keyboard, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Conversation } from '@/api/generated/types.gen';
@@ -38,11 +38,6 @@ export function MessageHistory({ conversation }: { conversation: Conversation })
   const rows = buildChatRows(items, unsentMessages, query.hasNextPage);
   const selectedItem = items.find(({ id }) => id === selectedMessageId);
 
-  function selectMessage(messageId: string): void {
-    Keyboard.dismiss();
-    setSelectedMessageId(messageId);
-  }
-
   if (rows.length === 0) {
     return (
       <ScrollView contentContainerClassName="grow">
@@ -67,9 +62,9 @@ export function MessageHistory({ conversation }: { conversation: Conversation })
         rows={rows}
         convoId={convoId}
         isGroup={group !== undefined}
-        onSelectMessage={selectMessage}
+        onSelectMessage={setSelectedMessageId}
       />
-      {selectedItem?.type === 'message' && (
+      {isFocused && selectedItem?.type === 'message' && (
         <MessageSheet
           conversation={conversation}
           message={selectedItem}

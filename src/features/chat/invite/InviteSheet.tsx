@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -34,12 +33,10 @@ export function InviteSheet({ code }: { code: string }): ReactNode {
   const query = useQuery(getInviteQueryOptions(useAccountScope().api, code));
   const invite = query.data;
   const isJoinable = invite?.state === 'open' || invite?.state === 'approvalRequired';
-  // A sheet would cover the Sign-in screen that ChatAccessGate opens.
-  if (!useIsFocused()) return null;
 
   return (
     <Sheet title="Group invite" isTitleVisible={false} onClose={navigateBack}>
-      <ChatAccessGate>
+      <ChatAccessGate onBeforeSignIn={navigateBack}>
         {!invite && <QueryFallback query={query} skeleton={<InviteSkeleton />} />}
         {invite?.state === 'invalid' && (
           <EmptyState

@@ -37,7 +37,7 @@ export function ConversationList({
       ref={listRef}
       query={query}
       items={conversations}
-      extraData={selectedConvoId}
+      extraData={[selectedConvoId, onSelect]}
       keyExtractor={({ id }) => id}
       renderItem={(conversation) => (
         <ConversationRow

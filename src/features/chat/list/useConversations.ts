@@ -1,6 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { getConversationsQueryOptions } from '@/api/conversations';
@@ -9,8 +8,6 @@ import { useAccountScope, useCurrentAccount } from '@/auth/AccountScope';
 import { getChatListCacheStore } from '@/storage/chatListCache';
 
 import { applyChanges, getLiveChangesStore } from '../live/liveChanges';
-
-const MAX_CACHED_CONVERSATIONS = 50;
 
 export interface ConversationsState {
   query: UseInfiniteQueryResult;
@@ -44,18 +41,4 @@ export function useConversations(
     .filter((conversation) => conversation.status === status && conversation.updatedAt)
     .sort((first, second) => getActivityTimeMs(second) - getActivityTimeMs(first));
   return { query, conversations };
-}
-
-/** Keeps the device's copy of the list current. */
-export function useChatListCache(status: ConversationStatus): void {
-  const { did } = useAccountScope();
-  const { query, conversations } = useConversations(status, { refetchOnMount: false });
-  const hasResponse = query.dataUpdatedAt > 0;
-
-  useEffect(() => {
-    if (!hasResponse) return;
-    getChatListCacheStore(did).setState({
-      [status]: conversations.slice(0, MAX_CACHED_CONVERSATIONS),
-    });
-  }, [did, status, hasResponse, conversations]);
 }

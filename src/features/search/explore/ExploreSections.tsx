@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
 import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 
@@ -59,6 +61,8 @@ export function ExploreSections({ header }: { header: ReactNode }): ReactNode {
   const { api } = useAccountScope();
   const trendingQuery = useQuery(getTrendingHashtagsQueryOptions(api));
   const suggestedFeeds = useSuggestedFeeds();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   async function refetchSections(): Promise<{ error: Error | null }> {
     const results = await Promise.all([trendingQuery.refetch(), suggestedFeeds.query.refetch()]);
@@ -68,6 +72,7 @@ export function ExploreSections({ header }: { header: ReactNode }): ReactNode {
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       tabIndex={0}
       refreshControl={<RefreshControl {...refreshProps} />}
       keyboardShouldPersistTaps="handled"
