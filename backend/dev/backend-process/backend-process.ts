@@ -15,6 +15,8 @@ import { LOOPBACK_HOST } from '../public-host.js';
 import { createRelayListener } from './relay.js';
 
 const ENTRY_FILE = path.join(import.meta.dirname, 'entry.ts');
+/** As in `npm start`. Without it, V8 lets the heap grow to four times its live size. */
+const HEAP_LIMIT_OPTION = '--max-old-space-size=1024';
 
 const resourceUsageSchema = z
   .object({ userCPUTime: z.number(), systemCPUTime: z.number(), maxRSS: z.number() })
@@ -58,7 +60,7 @@ export async function startBackendProcess(options: BackendProcessOptions): Promi
   const port = await getPort({ host: LOOPBACK_HOST });
 
   const child = fork(ENTRY_FILE, [relay.url], {
-    execArgv: ['--import', 'tsx', ...nodeOptions],
+    execArgv: [HEAP_LIMIT_OPTION, '--import', 'tsx', ...nodeOptions],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     env: {
       ...buildLoopbackEnvironment({ settings, port, dataDirectory }),

@@ -1,13 +1,18 @@
 import type { RequestListener } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
+import { Agent } from 'undici';
+
 import type { Transport } from '../../src/network/guarded-fetch.js';
+import { fetchWithAgent } from '../../src/network/public-transport.js';
 
 const FORWARDED_HEADER_PATTERN = /^(accept|accept-language|atproto-.+|authorization|content-type)$/;
 
 /** Sends every request to the relay at `relayUrl`, whatever its address. */
 export function createRelayTransport(relayUrl: string): Transport {
-  return (url, init) => fetch(`${relayUrl}/${encodeURIComponent(url.href)}`, init);
+  const agent = new Agent();
+  return (url, init) =>
+    fetchWithAgent(agent, new URL(encodeURIComponent(url.href), relayUrl), init);
 }
 
 /** Answers the requests of a relay transport with `transport`. */

@@ -59,26 +59,38 @@ async function followRedirects(
   throw new HttpError(502, 'UPSTREAM_UNAVAILABLE', `Exceeded ${maxRedirectCount} redirects`);
 }
 
-function createSizeLimiter(maxBytes: number): TransformStream<Uint8Array, Uint8Array> {
+/** Reads `body` directly, which is cheaper than a pipe through a TransformStream. */
+function limitBody(
+  body: ReadableStream<Uint8Array>,
+  maxBytes: number,
+  onEnd: () => void,
+): ReadableStream<Uint8Array> {
+  const reader = body.getReader();
+  reader.closed.then(onEnd, onEnd);
   let byteCount = 0;
-  return new TransformStream({
-    transform(chunk, controller): void {
-      byteCount += chunk.byteLength;
+
+  return new ReadableStream({
+    async pull(controller): Promise<void> {
+      const { value: chunk } = await reader.read();
+      byteCount += chunk?.byteLength ?? 0;
       if (byteCount > maxBytes) {
+        await reader.cancel();
         throw new HttpError(502, 'PAYLOAD_TOO_LARGE', `The response exceeds ${maxBytes} bytes`);
       }
-      controller.enqueue(chunk);
+      if (chunk) controller.enqueue(chunk);
+      else controller.close();
     },
+    cancel: (reason) => reader.cancel(reason),
   });
 }
 
-/** Node 20 can garbage-collect an `AbortSignal.timeout` that only `AbortSignal.any` references. */
-function createTimeoutSignal(timeoutMs: number): AbortSignal {
+/** Unlike `AbortSignal.timeout`, it can be cleared, which frees a finished request at once. */
+function startTimeout(timeoutMs: number): { signal: AbortSignal; clear: () => void } {
   const controller = new AbortController();
-  setTimeout(() => {
+  const timer = setTimeout(() => {
     controller.abort(new HttpError(504, 'UPSTREAM_UNAVAILABLE', `Timed out after ${timeoutMs} ms`));
   }, timeoutMs).unref();
-  return controller.signal;
+  return { signal: controller.signal, clear: () => clearTimeout(timer) };
 }
 
 /** Adds a timeout and a size limit to `transport`, and passes every redirect through it. */
@@ -89,14 +101,14 @@ export function createGuardedFetch(transport: Transport, defaultTimeoutMs: numbe
       maxResponseBytes = DEFAULT_MAX_RESPONSE_BYTES,
       ...init
     } = options;
-    const timeoutSignal = createTimeoutSignal(timeoutMs);
-    const signal = init.signal ? AbortSignal.any([init.signal, timeoutSignal]) : timeoutSignal;
+    const timeout = startTimeout(timeoutMs);
+    const signal = init.signal ? AbortSignal.any([init.signal, timeout.signal]) : timeout.signal;
 
     const { response, url } = await followRedirects(transport, new URL(initialUrl), {
       ...init,
       signal,
     });
-    const limitedBody = response.body?.pipeThrough(createSizeLimiter(maxResponseBytes), { signal });
+    const limitedBody = response.body && limitBody(response.body, maxResponseBytes, timeout.clear);
     // The Response constructor takes no URL, and callers resolve relative links against it.
     return Object.defineProperty(new Response(limitedBody, response), 'url', { value: url.href });
   };

@@ -31,12 +31,11 @@ const lookUpPublicAddress: LookupFunction = (hostname, options, callback) => {
   });
 };
 
-const dispatcher = new Agent({ connect: { lookup: lookUpPublicAddress } });
+const publicAgent = new Agent({ connect: { lookup: lookUpPublicAddress } });
 
 /** The production transport: public addresses only, and HTTPS unless `allowPlainHttp` is set. */
 export async function fetchPublicAddress(url: URL, init: TransportInit): Promise<Response> {
-  const { allowPlainHttp, method, body, signal } = init;
-  if (url.protocol !== 'https:' && !allowPlainHttp) {
+  if (url.protocol !== 'https:' && !init.allowPlainHttp) {
     throw new HttpError(400, 'ADDRESS_NOT_ALLOWED', 'The URL must use HTTPS');
   }
 
@@ -44,6 +43,15 @@ export async function fetchPublicAddress(url: URL, init: TransportInit): Promise
   const hostname = url.hostname.replace(/^\[(.*)\]$/, '$1');
   if (ipaddr.isValid(hostname) && !isPublicAddress(hostname)) throw createPrivateAddressError();
 
+  return fetchWithAgent(publicAgent, url, init);
+}
+
+export async function fetchWithAgent(
+  dispatcher: Agent,
+  url: URL,
+  init: TransportInit,
+): Promise<Response> {
+  const { method, body, signal } = init;
   // The undici package does not recognize Node's own FormData, and would send it as a string.
   if (body instanceof FormData) throw new TypeError('body must not be a FormData');
   const headers = Object.fromEntries(new Headers(init.headers));
