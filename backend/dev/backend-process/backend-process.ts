@@ -1,7 +1,6 @@
 import { fork } from 'node:child_process';
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 
 import express from 'express';
 import getPort from 'get-port';
@@ -14,7 +13,7 @@ import { startHttpServer } from '../network/http-server.js';
 import { LOOPBACK_HOST } from '../public-host.js';
 import { createRelayListener } from './relay.js';
 
-const ENTRY_FILE = path.join(import.meta.dirname, 'entry.ts');
+const ENTRY_FILE = new URL('./entry.ts', import.meta.url);
 /** As in `npm start`. Without it, V8 lets the heap grow to four times its live size. */
 const HEAP_LIMIT_OPTION = '--max-old-space-size=1024';
 

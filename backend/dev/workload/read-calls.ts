@@ -60,10 +60,14 @@ export async function callBacklogEndpoints(client: ApiClient, workload: Workload
   await client.call('GET /feeds/following/items (at a position)', { query: position });
   await client.call('POST /feeds/following/recheck', { body: { items } });
 
-  const catchUp = await client.call('POST /catch-ups', {
-    body: { position, includeReplies: true },
-  });
-  const params = { id: catchUpSchema.parse(catchUp).id };
-  await client.call('POST /catch-ups/:id/scan', { params });
+  const body = { position, includeReplies: true };
+  let catchUp = catchUpSchema.parse(await client.call('POST /catch-ups', { body }));
+  const params = { id: catchUp.id };
+  while (!catchUp.digest) {
+    catchUp = catchUpSchema.parse(
+      await client.call('POST /catch-ups/:id/scan (500 more posts)', { params }),
+    );
+  }
+  await client.call('POST /catch-ups/:id/scan (complete)', { params });
   await client.call('GET /catch-ups/:id/items', { params, query: { section: 'mostLiked' } });
 }

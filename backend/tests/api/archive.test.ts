@@ -81,7 +81,7 @@ describe('POST /archives', () => {
     expect(html).not.toMatch(/<script|<img src=x|javascript:/);
   });
 
-  it('serves the page with link preview tags and a policy that allows no script', async () => {
+  it('serves the page with a policy that allows no script', async () => {
     const user = await createTestUser();
     const { url } = await createArchive(user, await createPost(user, 'Hello 🌱 散歩 حديقة'));
 
@@ -91,9 +91,14 @@ describe('POST /archives', () => {
     expect(response.headers.get('content-security-policy')).toMatch(
       /^default-src 'none'(?!.*script)/,
     );
-    expect(await response.text()).toContain(
-      '<meta property="og:description" content="Hello 🌱 散歩 حديقة">',
-    );
+  });
+
+  it('describes the post in link preview tags', async () => {
+    const user = await createTestUser();
+
+    const page = await readArchivePage(user, await createPost(user, 'Hello 🌱 散歩 حديقة'));
+
+    expect(page).toContain('<meta property="og:description" content="Hello 🌱 散歩 حديقة">');
   });
 
   it('redacts replies and quotes by an author who opted out of logged-out viewing', async () => {

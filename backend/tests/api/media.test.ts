@@ -167,8 +167,13 @@ describe('POST /media with a bad file', () => {
 });
 
 describe('the temporary file of an upload', () => {
-  it('is deleted after a success and after a refusal', async () => {
+  it('is deleted after a success', async () => {
     await uploadFile(user, await createImage(9, 9).png().toBuffer(), 'photo.png').expect(200);
+
+    expect(await listTemporaryFiles()).toEqual([]);
+  });
+
+  it('is deleted after a refusal', async () => {
     await uploadFile(user, Buffer.from('Not a photo'), 'photo.png').expect(415);
 
     expect(await listTemporaryFiles()).toEqual([]);

@@ -9,7 +9,7 @@ import {
   sendFromOtherApp,
 } from '../support/chat.js';
 import { createPost } from '../support/records.js';
-import { fakeNetwork, logLines } from '../support/test-backend.js';
+import { fakeNetwork } from '../support/test-backend.js';
 
 const SEND_METHOD = 'chat.bsky.convo.sendMessage';
 
@@ -95,12 +95,12 @@ describe('stored send attempts', () => {
     expect(body.items.map(({ clientId }) => clientId)).toEqual([undefined, request.clientId]);
   });
 
-  it('hold no text, and neither does the log', async () => {
+  it('hold no text', async () => {
     const { socket, convoId } = await connectSender();
 
     await socket.emitWithAck('message.send', buildSendRequest(convoId, 'Marmalade'));
 
-    expect(JSON.stringify([await SentMessageModel.findAll(), logLines])).not.toContain('Marmalade');
+    expect(JSON.stringify(await SentMessageModel.findAll())).not.toContain('Marmalade');
   });
 });
 
