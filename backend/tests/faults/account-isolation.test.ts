@@ -103,12 +103,12 @@ describe("an account's rows and files", () => {
       expect((await otherUser.api.delete(path)).ok).toBe(true);
     }
 
-    expect(await readStorage()).toEqual(expectedStorage);
+    await expect.poll(readStorage).toEqual(expectedStorage);
   });
 
   it('are all removed by DELETE /account-data', async () => {
     await owner.api.delete('/account-data').expect(204);
 
-    expect(Object.values(await readStorage()).flat()).toEqual([]);
+    await expect.poll(async () => Object.values(await readStorage()).flat()).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { chat } from '@bsky/sdk/lexicons';
+import type { chat } from '@bsky/sdk/lexicons';
 
 import type { ModerationContext } from '../../moderation/moderation-context.js';
 import { stripBidiControls } from '../../rich-text/bidi-controls.js';
