@@ -1,6 +1,8 @@
 import { getLocales } from 'expo-localization';
 import type { ZodType } from 'zod';
 
+import { memoizeByDevice } from '@/storage/instanceCache';
+
 import { ApiError } from './ApiError';
 import { recheckConnectivity } from './connectivity';
 import { zErrorResponse } from './generated/zod.gen';
@@ -37,10 +39,10 @@ function buildUrl(baseUrl: string, { path, query = {} }: ApiRequest<unknown>): s
 }
 
 /** Feed generators choose posts by this header, and expect language codes without a region. */
-function buildAcceptLanguage(): string {
+const getAcceptLanguage = memoizeByDevice(() => {
   const languageCodes = getLocales().flatMap(({ languageCode }) => languageCode ?? []);
   return [...new Set(languageCodes)].join(',');
-}
+});
 
 function parseBody<Result>({ status, body }: RawResponse, schema: ZodType<Result>): Result {
   try {
@@ -77,7 +79,7 @@ async function fetchResponse(
     const response = await fetch(buildUrl(baseUrl, request), {
       method,
       headers: {
-        'Accept-Language': buildAcceptLanguage(),
+        'Accept-Language': getAcceptLanguage(),
         ...(body !== undefined && { 'Content-Type': 'application/json' }),
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
       },
