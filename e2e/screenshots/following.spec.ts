@@ -21,7 +21,7 @@ test('following', async ({ page }) => {
 
   await disconnectBackend(page);
   await page.reload();
-  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(page.getByText('Offline', { exact: true }).first()).toBeVisible();
   await captureScreen(page, 'home-offline');
 
   await page.getByTestId('following-list').hover();

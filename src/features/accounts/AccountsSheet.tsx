@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -28,6 +29,7 @@ export function AccountsSheet(): ReactNode {
   const currentAccount = useCurrentAccount();
   const switchAccount = useSwitchAccount();
   const signOut = useSignOut();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function selectAccount({ did, isActive, isSessionRevoked }: Account): void {
     if (isActive) navigateBack();
@@ -36,8 +38,13 @@ export function AccountsSheet(): ReactNode {
   }
 
   async function handleSignOut(): Promise<void> {
+    setIsConfirming(true);
     if (await confirmSignOut(currentAccount)) await signOut(currentAccount.did);
+    else setIsConfirming(false);
   }
+
+  // The dialog replaces the sheet, so that a screen reader finds only one modal view.
+  if (isConfirming) return null;
 
   return (
     <Sheet title={TITLE} isTitleVisible={false} onClose={navigateBack}>
