@@ -5,6 +5,8 @@ import { controlNetwork, createPost, createReaderAndAuthor, createUser } from '.
 import { createUserWithSavedPosts, savePost } from './support/savedPosts';
 import { expect, test } from './support/test';
 
+const DRAG_DURATION_SECONDS = 0.5;
+
 function getButton(scope: Page | Locator, name: string) {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -14,12 +16,26 @@ async function openSeedPosts(page: Page, ...phrases: string[]) {
   await page.goto('/saved');
 }
 
+/** The events carry their own timestamps, because the viewer takes the direction from the velocity. */
 async function dragPointer(page: Page, [startX, startY]: number[], [endX, endY]: number[]) {
-  await page.mouse.move(startX, startY);
-  await page.mouse.down();
-  // Small steps give the gesture a velocity, and so a direction, before it activates.
-  await page.mouse.move(endX, endY, { steps: 75 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const startTimeSeconds = Date.now() / 1000;
+  const stepCount = 75;
+
+  function dispatchEvent(type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', fraction: number) {
+    return session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      x: startX + (endX - startX) * fraction,
+      y: startY + (endY - startY) * fraction,
+      timestamp: startTimeSeconds + DRAG_DURATION_SECONDS * fraction,
+    });
+  }
+
+  await dispatchEvent('mousePressed', 0);
+  for (let step = 1; step <= stepCount; step += 1)
+    await dispatchEvent('mouseMoved', step / stepCount);
+  await dispatchEvent('mouseReleased', 1);
 }
 
 test('a like after rapid taps still shows on the cached Following', async ({ page }) => {
