@@ -241,3 +241,17 @@ it('shows a post with a muted word on request', async () => {
 
   expect(await screen.findByRole('article')).toBeOnTheScreen();
 });
+
+it('likes the new post after its row is recycled', async () => {
+  const { backend, services } = await signInTestAccount();
+  backend.setHandler(LIKE_ROUTE, () => ({ recordUri: 'like' }));
+  renderWithAccount(
+    <PostCard post={buildPost({ uri: `${buildPost().uri}-previous` })} />,
+    services,
+  );
+  screen.rerender(<PostCard post={buildPost()} />);
+
+  fireEvent.press(screen.getByLabelText('Like', { includeHiddenElements: true }));
+
+  await waitFor(() => expect(backend.getRequests(LIKE_ROUTE)).toHaveLength(1));
+});
