@@ -24,7 +24,7 @@ export function getFollowingList(page: Page) {
 }
 
 /** Returns the numbered post whose top edge is nearest to the top of the list, and that distance. */
-export function getTopPost(page: Page) {
+function getTopPost(page: Page) {
   return getFollowingList(page).evaluate((list) => {
     const posts = [...list.querySelectorAll('article')]
       .filter((article) => article.checkVisibility({ opacityProperty: true }))
@@ -40,7 +40,7 @@ export async function expectTopPost(page: Page, expected: { number: number; top?
   await expect.poll(() => getTopPost(page)).toMatchObject(expected);
 }
 
-export async function scrollFollowing(page: Page, distancePx: number) {
+async function scrollFollowing(page: Page, distancePx: number) {
   await getFollowingList(page).hover();
   await page.mouse.wheel(0, distancePx);
 }
