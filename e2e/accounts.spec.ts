@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { addAccount, getProfileTab, openAccountsSheet, switchAccount } from './support/accounts';
 import { disconnectBackend, signIn } from './support/app';
+import { createDirectChat } from './support/chat';
 import { controlNetwork, createPost, createUser } from './support/network';
 import { expect, test } from './support/test';
 import { createNumberedPosts, expectTopPost, scrollToPost } from './support/timeline';
@@ -12,6 +13,14 @@ async function createUserWithPost(displayName: string) {
   return user;
 }
 
+async function createUserWithActivity(ordinal: string) {
+  const { robin } = await createDirectChat([`Chats of the ${ordinal} account`]);
+  const post = await createPost(robin, `Home of the ${ordinal} account`);
+  const reply = { root: post, parent: post };
+  await createPost(await createUser(), `Notifications of the ${ordinal} account`, { reply });
+  return robin;
+}
+
 async function confirmSignOut(page: Page) {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page
@@ -20,15 +29,37 @@ async function confirmSignOut(page: Page) {
     .click();
 }
 
-test('a first sign-in shows Following and lists one account', async ({ page }) => {
-  const user = await createUserWithPost('Robin');
-  await signIn(page, user);
-  await expect(page.getByRole('article')).toHaveText([/Written by Robin/]);
+test(
+  'a first sign-in shows Following and lists one account',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    const user = await createUserWithPost('Robin');
+    await signIn(page, user);
+    await expect(page.getByRole('article')).toHaveText([/Written by Robin/]);
 
-  await openAccountsSheet(page);
+    await openAccountsSheet(page);
 
-  await expect(page.getByRole('radio')).toHaveText([new RegExp(user.handle)]);
-});
+    await expect(page.getByRole('radio')).toHaveText([new RegExp(user.handle)]);
+  },
+);
+
+test(
+  'the feed, notifications and chats belong to the account after a switch',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    const firstUser = await createUserWithActivity('first');
+    await signIn(page, firstUser);
+    await addAccount(page, await createUserWithActivity('second'));
+
+    await switchAccount(page, firstUser);
+
+    for (const tabName of ['Home', 'Notifications', 'Chats']) {
+      await page.getByRole('navigation').getByRole('button', { name: tabName }).click();
+      await expect(page.getByText(`${tabName} of the first account`)).toBeVisible();
+      await expect(page.getByText('of the second account')).toHaveCount(0);
+    }
+  },
+);
 
 test("a response that arrives after a switch stays out of the other account's feed", async ({
   page,

@@ -18,7 +18,7 @@ import { expect, test } from './support/test';
 
 const DANGER_COLOR = 'rgb(204, 47, 53)';
 
-test('301 characters and a fifth image are refused', async ({ page }) => {
+test('301 characters and a fifth image are refused', { tag: '@acceptance' }, async ({ page }) => {
   await signIn(page, await createUser());
 
   await openComposer(page, 'a'.repeat(301));
@@ -40,49 +40,57 @@ test('the counter and Post fit a 320 pt screen at 150% text', async ({ page }) =
   await expect(getButton(page, 'Post')).toBeInViewport({ ratio: 1 });
 });
 
-test('a saved draft is restored after a restart, and posts with its image', async ({ page }) => {
-  const user = await createUser();
-  await signIn(page, user);
-  await openComposer(page, 'one\n\ntwo');
-  await pickFiles(page, 'Add images', IMAGE_PATH);
-  await getButton(page, 'Add alt text for image 1').click();
-  await getTextField(page, 'Description').fill('A folded corner');
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Save draft').click();
-  await expect(page).toHaveURL('/');
+test(
+  'a saved draft is restored after a restart, and posts with its image',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    const user = await createUser();
+    await signIn(page, user);
+    await openComposer(page, 'one\n\ntwo');
+    await pickFiles(page, 'Add images', IMAGE_PATH);
+    await getButton(page, 'Add alt text for image 1').click();
+    await getTextField(page, 'Description').fill('A folded corner');
+    await getButton(page, 'Done').click();
+    await getButton(page, 'Save draft').click();
+    await expect(page).toHaveURL('/');
 
-  await page.reload();
-  await getButton(page, 'New post').click();
-  await getButton(page, 'Drafts (1)').click();
-  await getButton(page, /^one two/).click();
+    await page.reload();
+    await getButton(page, 'New post').click();
+    await getButton(page, 'Drafts (1)').click();
+    await getButton(page, /^one two/).click();
 
-  await expect(getTextField(page)).toHaveValue('one\n\ntwo');
-  await getButton(page, 'Post').click();
-  await expect(page.getByText('No drafts yet.')).toBeVisible();
-  expect(await listPostRecords(user)).toMatchObject([
-    { text: 'one\n\ntwo', embed: { images: [{ alt: 'A folded corner' }] } },
-  ]);
-});
+    await expect(getTextField(page)).toHaveValue('one\n\ntwo');
+    await getButton(page, 'Post').click();
+    await expect(page.getByText('No drafts yet.')).toBeVisible();
+    expect(await listPostRecords(user)).toMatchObject([
+      { text: 'one\n\ntwo', embed: { images: [{ alt: 'A folded corner' }] } },
+    ]);
+  },
+);
 
-test('posting offline creates a draft, which posts later', async ({ page }) => {
-  await signIn(page, await createUser());
-  await openComposer(page, 'From the tunnel');
+test(
+  'posting offline creates a draft, which posts later',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    await signIn(page, await createUser());
+    await openComposer(page, 'From the tunnel');
 
-  await disconnectBackend(page);
-  await getButton(page, 'Post').click();
+    await disconnectBackend(page);
+    await getButton(page, 'Post').click();
 
-  await expect(page.getByText('Offline. Your post is saved as a draft.')).toBeVisible();
-  await expect(page.getByRole('status').getByText('Offline')).toBeVisible();
-  await reconnectBackend(page);
-  await page.goto('/drafts');
-  await getButton(page, /^From the tunnel, Not posted/).click();
-  await getButton(page, 'Post').click();
-  await getButton(page, 'View').click();
-  await expect(page.getByRole('heading', { name: 'Thread' })).toBeVisible();
-  await getButton(page, 'Back').click();
-  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
-  await expect(page.getByText('No drafts yet.')).not.toBeAttached();
-});
+    await expect(page.getByText('Offline. Your post is saved as a draft.')).toBeVisible();
+    await expect(page.getByRole('status').getByText('Offline')).toBeVisible();
+    await reconnectBackend(page);
+    await page.goto('/drafts');
+    await getButton(page, /^From the tunnel, Not posted/).click();
+    await getButton(page, 'Post').click();
+    await getButton(page, 'View').click();
+    await expect(page.getByRole('heading', { name: 'Thread' })).toBeVisible();
+    await getButton(page, 'Back').click();
+    await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+    await expect(page.getByText('No drafts yet.')).not.toBeAttached();
+  },
+);
 
 test('a retry after a lost response leaves one post', async ({ page }) => {
   const user = await createUser();
@@ -197,25 +205,29 @@ test('a thread posts with a video, a link card, a language and a reply restricti
   await expect(getButton(page, 'Language: Portuguese')).toBeVisible();
 });
 
-test('a shared post link becomes a quote, and a mention completes', async ({ page }) => {
-  const [user, author] = await Promise.all([createUser(), createUser('Ash Lindqvist')]);
-  const { uri } = await createPost(author, 'A good map leaves things out.');
-  await signIn(page, user);
+test(
+  'a shared post link becomes a quote, and a mention completes',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    const [user, author] = await Promise.all([createUser(), createUser('Ash Lindqvist')]);
+    const { uri } = await createPost(author, 'A good map leaves things out.');
+    await signIn(page, user);
 
-  await shareText(page, getPostWebUrl(author, uri));
+    await shareText(page, getPostWebUrl(author, uri));
 
-  await expect(page.getByLabel(/^Quoting Ash Lindqvist/)).toBeVisible();
-  await expect(getButton(page, 'Remove link card')).toBeHidden();
-  await getTextField(page).pressSequentially('Look, @jon');
-  await getButton(page, /Jonas Berg/).click();
-  await page.keyboard.type('!');
-  await getButton(page, 'Post').click();
-  await expect(getButton(page, 'View')).toBeVisible();
-  expect(await listPostRecords(user)).toMatchObject([
-    {
-      text: 'Look, @jonas.test !',
-      facets: [{ index: { byteStart: 6, byteEnd: 17 } }],
-      embed: { record: { uri } },
-    },
-  ]);
-});
+    await expect(page.getByLabel(/^Quoting Ash Lindqvist/)).toBeVisible();
+    await expect(getButton(page, 'Remove link card')).toBeHidden();
+    await getTextField(page).pressSequentially('Look, @jon');
+    await getButton(page, /Jonas Berg/).click();
+    await page.keyboard.type('!');
+    await getButton(page, 'Post').click();
+    await expect(getButton(page, 'View')).toBeVisible();
+    expect(await listPostRecords(user)).toMatchObject([
+      {
+        text: 'Look, @jonas.test !',
+        facets: [{ index: { byteStart: 6, byteEnd: 17 } }],
+        embed: { record: { uri } },
+      },
+    ]);
+  },
+);

@@ -23,26 +23,28 @@ function getFollowingPosts(page: Page) {
   return getFollowingList(page).getByRole('article');
 }
 
-test("muting reposts on a profile removes them from Following and keeps the person's posts", async ({
-  page,
-}) => {
-  const { reader, author } = await createReaderAndAuthor();
-  const subject = await createPost(await createUser('Noor'), 'A reposted post');
-  const ownPost = await createPost(author, 'An own post');
-  await putRecords(author, 'app.bsky.feed.repost', [{ subject }, { subject: ownPost }]);
-  await signIn(page, reader);
-  await expect(getFollowingPosts(page)).toHaveCount(2);
+test(
+  "muting reposts on a profile removes them from Following and keeps the person's posts",
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    const { reader, author } = await createReaderAndAuthor();
+    const subject = await createPost(await createUser('Noor'), 'A reposted post');
+    const ownPost = await createPost(author, 'An own post');
+    await putRecords(author, 'app.bsky.feed.repost', [{ subject }, { subject: ownPost }]);
+    await signIn(page, reader);
+    await expect(getFollowingPosts(page)).toHaveCount(2);
 
-  await page.getByText(`@${author.handle}`).click();
-  await page.getByRole('button', { name: 'Profile options' }).click();
-  await page.getByRole('button', { name: 'Mute reposts' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await page.getByText(`@${author.handle}`).click();
+    await page.getByRole('button', { name: 'Profile options' }).click();
+    await page.getByRole('button', { name: 'Mute reposts' }).click();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
 
-  await expect(getFollowingPosts(page)).toHaveText([/An own post/]);
-  await disconnectBackend(page);
-  await page.reload();
-  await expect(getFollowingPosts(page)).toHaveText([/An own post/]);
-});
+    await expect(getFollowingPosts(page)).toHaveText([/An own post/]);
+    await disconnectBackend(page);
+    await page.reload();
+    await expect(getFollowingPosts(page)).toHaveText([/An own post/]);
+  },
+);
 
 test('a mute and its undo keep the post being read in place', async ({ page }) => {
   const { reader, author } = await createReaderAndAuthor();

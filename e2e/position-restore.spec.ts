@@ -20,15 +20,19 @@ test.beforeEach(async ({ page }) => {
   await signIn(page, users.reader);
 });
 
-test('a relaunch opens on the 40th post, at the same offset', async ({ page }) => {
-  const savedPost = await readUntilPost(page, FORTIETH_POST);
+test(
+  'a relaunch opens on the 40th post, at the same offset',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    const savedPost = await readUntilPost(page, FORTIETH_POST);
 
-  await page.reload();
+    await page.reload();
 
-  await expectTopPost(page, savedPost);
-  await expect(page.getByText('You stopped here')).toBeAttached();
-  await expect(page.getByRole('button', { name: '39 new posts' })).toBeVisible();
-});
+    await expectTopPost(page, savedPost);
+    await expect(page.getByText('You stopped here')).toBeAttached();
+    await expect(page.getByRole('button', { name: '39 new posts' })).toBeVisible();
+  },
+);
 
 test('a relaunch without the backend shows the saved post, twice and two days later', async ({
   page,

@@ -24,16 +24,20 @@ test.beforeEach(async () => {
   savedPostRef = (await createNumberedPosts(author, 1, 100))[SAVED_POST - 1];
 });
 
-test("a second device opens on the first device's post", async ({ page, openDevice }) => {
-  const tablet = await openDevice(TABLET);
-  await signIn(tablet, reader);
-  const savedPost = await readUntilPost(tablet, SAVED_POST);
+test(
+  "a second device opens on the first device's post",
+  { tag: '@acceptance' },
+  async ({ page, openDevice }) => {
+    const tablet = await openDevice(TABLET);
+    await signIn(tablet, reader);
+    const savedPost = await readUntilPost(tablet, SAVED_POST);
 
-  await signIn(page, reader);
+    await signIn(page, reader);
 
-  await expectTopPost(page, savedPost);
-  await expect(page.getByText(/^on your tablet, /)).toBeAttached();
-});
+    await expectTopPost(page, savedPost);
+    await expect(page.getByText(/^on your tablet, /)).toBeAttached();
+  },
+);
 
 const backlogScenarios = [
   { name: 'is unchanged', expectedNumber: SAVED_POST, expectedCount: '1,539' },

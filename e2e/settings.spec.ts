@@ -12,22 +12,26 @@ async function getImageAspectRatio(page: Page) {
   return width / height;
 }
 
-test('turning off full-size previews crops a portrait image square', async ({ page }) => {
-  const { reader, author } = await createReaderAndAuthor();
-  await createPortraitPost(author, 'Standing tall');
-  await signIn(page, reader);
-  await expect.poll(() => getImageAspectRatio(page)).toBeCloseTo(3 / 4);
+test(
+  'turning off full-size previews crops a portrait image square',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    const { reader, author } = await createReaderAndAuthor();
+    await createPortraitPost(author, 'Standing tall');
+    await signIn(page, reader);
+    await expect.poll(() => getImageAspectRatio(page)).toBeCloseTo(3 / 4);
 
-  await pressButton(page, 'Profile');
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Appearance');
-  await page.getByRole('switch', { name: 'Full-size image previews' }).uncheck();
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Home');
+    await pressButton(page, 'Profile');
+    await pressButton(page, 'Settings');
+    await pressButton(page, 'Appearance');
+    await page.getByRole('switch', { name: 'Full-size image previews' }).uncheck();
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Home');
 
-  await expect.poll(() => getImageAspectRatio(page)).toBeCloseTo(1);
-});
+    await expect.poll(() => getImageAspectRatio(page)).toBeCloseTo(1);
+  },
+);
 
 test('the theme and text size survive a restart', async ({ page }) => {
   await signIn(page, await createUser());

@@ -5,7 +5,7 @@ import { expect } from './test';
 import accounts from '../../backend/dev/accounts.json';
 
 /** Shared by all tests: read them, and use `createUser` for anything that writes. */
-export const [maya, jonas, ines, twoFactorUser, noChatUser] = accounts;
+export const [maya, jonas, , twoFactorUser, noChatUser] = accounts;
 
 export interface Login {
   handle: string;

@@ -10,7 +10,6 @@ export const ROOT_DIRECTORY = path.join(__dirname, '../..');
 export const BACKEND_PORT = Number(process.env.E2E_PORT ?? 4100);
 export const BACKEND_URL = `http://127.0.0.1:${BACKEND_PORT}`;
 export const NETWORK_URL = `http://127.0.0.1:${BACKEND_PORT + 1}`;
-export const PUSH_WEBHOOK_PORT = BACKEND_PORT + 8;
 const PREVIEW_PORT = BACKEND_PORT + 9;
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
@@ -35,8 +34,6 @@ export const devBackendServer = {
     PORT: String(BACKEND_PORT),
     DATA_DIRECTORY: path.join(os.tmpdir(), `dogear-e2e-${BACKEND_PORT}-${Date.now()}`),
     LOG_LEVEL: 'silent',
-    PUSH_WEBHOOK_URL: `http://127.0.0.1:${PUSH_WEBHOOK_PORT}`,
-    PUSH_WEBHOOK_SECRET: 'end-to-end-push-webhook-secret-0123456789',
   },
 };
 
