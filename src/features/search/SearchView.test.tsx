@@ -35,8 +35,10 @@ async function renderSearchView({ trending = TRENDING, feeds = { items: [FEED] }
     backend.setHandler(`GET ${path}`, () => ({ items: [] }));
   }
   renderWithAccount(<SearchView initialQuery="" />, services);
-  await waitFor(() => expect(screen.queryAllByRole('progressbar')).toHaveLength(0));
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Pin Maps' })).toBeNull());
+  await waitFor(() => expect(screen.queryAllByRole('progressbar').length).toBe(0));
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Pin Maps' })).not.toBeOnTheScreen(),
+  );
   return backend;
 }
 
