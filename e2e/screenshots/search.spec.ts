@@ -64,7 +64,7 @@ test('search', async ({ page }) => {
   await page.getByRole('radio', { name: 'Users' }).click();
   await searchField.fill('r');
   await searchField.press('Enter');
-  await captureWithText(page, '@ruth', 'search-users');
+  await captureWithText(page, '@priya', 'search-users');
 
   await page.getByRole('radio', { name: 'Hashtags' }).click();
   await searchField.fill('night');
