@@ -2,7 +2,12 @@ import type { Environment, NetworkSettings } from '../src/config/config.js';
 import { buildNetworkEnvironment } from './network-environment.js';
 import { LOOPBACK_HOST } from './public-host.js';
 
-const REQUESTS_PER_MINUTE = '100000';
+/** Test suites share one address and a few accounts. */
+export const RAISED_RATE_LIMITS = {
+  ACCOUNT_REQUESTS_PER_MINUTE: '100000',
+  ANONYMOUS_REQUESTS_PER_MINUTE: '100000',
+  FAILED_SIGN_INS_PER_MINUTE: '100000',
+};
 
 interface LoopbackOptions {
   settings: NetworkSettings;
@@ -21,8 +26,6 @@ export function buildLoopbackEnvironment(options: LoopbackOptions): Environment 
     TRUST_PROXY: '0',
     TOKEN_SECRET: 't'.repeat(32),
     ENCRYPTION_SECRET: 'e'.repeat(32),
-    ACCOUNT_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE,
-    ANONYMOUS_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE,
-    FAILED_SIGN_INS_PER_MINUTE: REQUESTS_PER_MINUTE,
+    ...RAISED_RATE_LIMITS,
   };
 }

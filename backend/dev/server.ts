@@ -6,13 +6,11 @@ import { startServer } from '../src/start-server.js';
 import accounts from './accounts.json' with { type: 'json' };
 import { startConsolePushWebhook } from './console-push-webhook.js';
 import { loadDevState } from './dev-state.js';
+import { RAISED_RATE_LIMITS } from './loopback-environment.js';
 import { startFakeNetwork } from './network/fake-network.js';
 import { buildNetworkEnvironment } from './network-environment.js';
 import { getPublicHost, LOOPBACK_HOST } from './public-host.js';
 import { seedNetwork } from './seed/seed-network.js';
-
-/** End-to-end suites share one address and a few accounts. */
-const REQUESTS_PER_MINUTE = '100000';
 
 function describeLogin(account: (typeof accounts)[number]): string {
   const login = `  ${account.handle.padEnd(12)} ${account.password}`;
@@ -41,9 +39,7 @@ const config = parseConfig({
   PUBLIC_URL: `http://${publicHost}:${PORT}`,
   TRUST_PROXY: '0',
   LOG_LEVEL: 'warn',
-  ACCOUNT_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE,
-  ANONYMOUS_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE,
-  FAILED_SIGN_INS_PER_MINUTE: REQUESTS_PER_MINUTE,
+  ...RAISED_RATE_LIMITS,
   ...(await startConsolePushWebhook()),
   ...environment,
   ...buildNetworkEnvironment(network.settings),

@@ -4,7 +4,8 @@ import { createServer } from 'node:http';
 import type { UriString } from '@atproto/lex';
 import type { Express } from 'express';
 
-const LOOPBACK_HOST = '127.0.0.1';
+import { LOOPBACK_HOST } from '../public-host.js';
+
 // With Node's 5 s default, a busy client can reuse a socket that the server is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 15 * 60 * 1000;
 

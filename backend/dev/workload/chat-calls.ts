@@ -11,7 +11,7 @@ import type { Workload } from './workload.js';
 export async function callChatEndpoints(client: ApiClient, workload: Workload): Promise<void> {
   const params = { convoId: workload.convoId, code: workload.inviteCode };
 
-  await client.call('POST /conversations', { body: { did: workload.friendDid } });
+  await client.call('POST /conversations', { body: { did: workload.contactDid } });
   for (const operation of [
     'GET /conversations',
     'GET /conversations/:convoId',
@@ -29,19 +29,22 @@ export async function callChatEndpoints(client: ApiClient, workload: Workload): 
 }
 
 export async function callGroupEndpoints(client: ApiClient, workload: Workload): Promise<void> {
-  const { followedDids, friendDid, scale } = workload;
+  const { followedDids, contactDid, scale } = workload;
   const name = WORKLOAD_KEYWORD;
   const memberDids = followedDids.slice(-getSize('groupMemberCount', scale));
 
   const group = await client.call('POST /groups', { body: { name, memberDids } });
-  const params = { convoId: conversationSchema.parse(group).id, did: friendDid };
+  const params = { convoId: conversationSchema.parse(group).id, did: contactDid };
   await client.call('PATCH /groups/:convoId', { params, body: { name: `${name} 2` } });
-  await client.call('POST /groups/:convoId/members', { params, body: { memberDids: [friendDid] } });
+  await client.call('POST /groups/:convoId/members', {
+    params,
+    body: { memberDids: [contactDid] },
+  });
   await client.call('GET /groups/:convoId/members', { params });
   await client.call('DELETE /groups/:convoId/members/:did', { params });
   await client.call('POST /groups/:convoId/invite-link', { params });
   for (const decision of ['reject', 'approve']) {
-    workload.addJoinRequest(params.convoId, friendDid);
+    workload.addJoinRequest(params.convoId, contactDid);
     await client.call('GET /groups/:convoId/join-requests', { params });
     await client.call(`POST /groups/:convoId/join-requests/:did/${decision}`, { params });
   }

@@ -18,7 +18,7 @@ const READ_ROUTES = [
   '/bookmarks',
   '/profiles/:did',
   '/profiles/:did/feeds/posts',
-  '/profiles/:friendDid/feeds/likes',
+  '/profiles/:contactDid/feeds/likes',
   '/profiles/:did/connections/followers',
   '/muted-words',
   '/content-filters',
@@ -40,9 +40,9 @@ const SEARCH_ROUTES = [
 ];
 
 export async function callReadEndpoints(client: ApiClient, workload: Workload): Promise<void> {
-  const { did, friendDid, handle, shortLinkCode, feedUris, rootPost } = workload;
+  const { did, contactDid, handle, shortLinkCode, feedUris, rootPost } = workload;
   const [feedUri] = feedUris;
-  const params = { did, friendDid, handle, shortLinkCode, feedUri, postUri: rootPost.uri };
+  const params = { did, contactDid, handle, shortLinkCode, feedUri, postUri: rootPost.uri };
   const query = { q: WORKLOAD_KEYWORD };
 
   for (const route of READ_ROUTES) await client.call(`GET ${route}`, { params });

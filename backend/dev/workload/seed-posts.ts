@@ -15,7 +15,7 @@ const FACETS = [
   },
 ];
 
-type Participants = Pick<Workload, 'scale' | 'did' | 'followedDids' | 'friendDid'>;
+type Participants = Pick<Workload, 'scale' | 'did' | 'followedDids' | 'contactDid'>;
 
 /** Returns the fields of a plain post, a photo post, a link post, a quote and a reply. */
 function listPostVariants(image: BlobRef, earlierPost: StrongRef): object[] {
@@ -35,7 +35,7 @@ function listPostVariants(image: BlobRef, earlierPost: StrongRef): object[] {
 /** Seeds the account's history, then its root post with its thread, then the unread posts. */
 export async function seedPosts(
   target: SeedTarget,
-  { scale, did, followedDids, friendDid }: Participants,
+  { scale, did, followedDids, contactDid }: Participants,
   imageBytes: Uint8Array,
 ): Promise<Pick<Workload, 'rootPost' | 'unreadPosts'>> {
   const image = await target.putBlob(did, imageBytes, 'image/jpeg');
@@ -77,7 +77,7 @@ export async function seedPosts(
     const { uri, cid } = await createPost(authorDid, { embed });
     await createRecord(authorDid, 'like', { subject });
     await createRecord(authorDid, 'repost', { subject });
-    await createRecord(friendDid, 'like', { subject: { uri, cid } });
+    await createRecord(contactDid, 'like', { subject: { uri, cid } });
     target.addBookmark(did, { uri, cid });
   }
 

@@ -113,8 +113,8 @@ export async function seedWorkload(target: SeedTarget, scale: number): Promise<W
   const { handle, did } = await createWorkloadAccount(target);
   const imageBytes = await renderPhoto(EMBEDDED_IMAGE_PIXEL_COUNT);
 
-  const friendDid = await createMutualFollower(target, did, imageBytes);
-  const followedDids = [friendDid];
+  const contactDid = await createMutualFollower(target, did, imageBytes);
+  const followedDids = [contactDid];
   while (followedDids.length < getSize('followCount', scale)) {
     followedDids.push(await createMutualFollower(target, did, imageBytes));
   }
@@ -129,7 +129,7 @@ export async function seedWorkload(target: SeedTarget, scale: number): Promise<W
   target.addShortLink(shortLinkCode, webPageUrl);
   target.addTrend({ topic: text, displayName: text, link: `/hashtag/${text}` });
 
-  const participants = { scale, did, followedDids, friendDid };
+  const participants = { scale, did, followedDids, contactDid };
   return {
     ...participants,
     ...(await seedPosts(target, participants, imageBytes)),
@@ -137,9 +137,9 @@ export async function seedWorkload(target: SeedTarget, scale: number): Promise<W
     webPageUrl,
     shortLinkCode,
     feedUris: await seedPreferences(target, did, scale),
-    convoId: seedDirectChat(target, friendDid, did, getSize('messageCount', scale)),
-    inviteCode: seedInvite(target, friendDid),
-    addJoinRequest: (convoId, guestDid) => addJoinRequest(target, convoId, guestDid),
+    convoId: seedDirectChat(target, contactDid, did, getSize('messageCount', scale)),
+    inviteCode: seedInvite(target, contactDid),
+    addJoinRequest: (convoId, requesterDid) => addJoinRequest(target, convoId, requesterDid),
     photo: new Blob([await renderPhoto(getSize('photoPixelCount', scale))]),
     video: new Blob([await readFile(CLIP_PATH)]),
   };

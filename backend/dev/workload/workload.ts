@@ -39,13 +39,13 @@ export interface Workload {
   did: string;
   followedDids: string[];
   /** The first of `followedDids`, who has liked posts. */
-  friendDid: string;
+  contactDid: string;
   /** Oldest first. */
   unreadPosts: TimelinePost[];
   /** The account's own post below `unreadPosts`, with replies, likes, reposts and quotes. */
   rootPost: TimelinePost;
   feedUris: string[];
-  /** The direct chat with `friendDid`. */
+  /** The direct chat with `contactDid`. */
   convoId: string;
   /** Of a group that the account can ask to join. */
   inviteCode: string;

@@ -30,7 +30,7 @@ export async function callPostEndpoints(client: ApiClient, workload: Workload): 
 
 export async function callModerationEndpoints(
   client: ApiClient,
-  { friendDid: did }: Workload,
+  { contactDid: did }: Workload,
 ): Promise<void> {
   for (const type of ['mute', 'repost-mute', 'block']) {
     await client.call(`PUT /relationships/${type}/:did`, { params: { did } });
@@ -50,8 +50,8 @@ export async function callModerationEndpoints(
 }
 
 export async function callSettingEndpoints(client: ApiClient, workload: Workload): Promise<void> {
-  const { feedUris, friendDid } = workload;
-  const params = { feedUri: feedUris[0], did: friendDid };
+  const { feedUris, contactDid } = workload;
+  const params = { feedUri: feedUris[0], did: contactDid };
 
   await client.call('DELETE /saved-feeds/:feedUri', { params });
   await client.call('PUT /saved-feeds/:feedUri', { params, body: { isPinned: true } });

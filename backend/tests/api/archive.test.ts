@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { createArchive, readArchivePage, requestArchive } from '../support/archives.js';
 import { expectError } from '../support/expect-error.js';
 import { createImagePost, uploadImage } from '../support/image-posts.js';
-import { createPost, createReply, deleteRecord } from '../support/records.js';
+import { createPost, createQuote, createReply, deleteRecord } from '../support/records.js';
 import { addLabel, waitForIndexing } from '../support/test-backend.js';
 import { createTestAccount, createTestUser } from '../support/test-user.js';
 
@@ -19,10 +19,6 @@ async function createOptedOutAccount() {
     },
   });
   return account;
-}
-
-function createQuote(user, text, record) {
-  return createPost(user, text, { embed: { $type: 'app.bsky.embed.record', record } });
 }
 
 async function listArchives({ api }) {

@@ -5,6 +5,8 @@ import { describe, expect, it } from 'vitest';
 
 import { collectBackup, downloadBackup } from '../support/backups.js';
 import { createImagePost, uploadImage } from '../support/image-posts.js';
+import { muteActor } from '../support/moderation.js';
+import { putPreferences } from '../support/preferences.js';
 import { createPost } from '../support/records.js';
 import { network } from '../support/test-backend.js';
 import { createTestAccount, createTestUser } from '../support/test-user.js';
@@ -71,8 +73,8 @@ describe.concurrent('/backup', () => {
     const [user, muted] = await Promise.all([createTestUser(), createTestAccount()]);
     const post = await createPost(user, 'Worth keeping');
     const preferences = [{ $type: 'app.bsky.actor.defs#adultContentPref', enabled: true }];
-    await user.client.call(app.bsky.actor.putPreferences, { preferences }, { service: null });
-    await user.client.call(app.bsky.graph.muteActor, { actor: muted.did });
+    await putPreferences(user, preferences);
+    await muteActor(user, muted);
     await user.client.call(app.bsky.bookmark.createBookmark, post);
     await expect
       .poll(async () => (await user.client.call(app.bsky.bookmark.getBookmarks, {})).bookmarks)

@@ -43,17 +43,17 @@ function createLinkPost(user, text, uri) {
 
 describe('catch-up digest', () => {
   it('counts the posts and reposts above the position by person', async () => {
-    const friend = await createFollowedAccount();
+    const otherAuthor = await createFollowedAccount();
     const position = await createPosition();
     await createPost(author, 'first');
-    await createRepost(friend, await createPost(author, 'second'));
+    await createRepost(otherAuthor, await createPost(author, 'second'));
 
     const { digest } = await runCatchUp(reader, { position });
 
     expect(digest).toMatchObject({ postCount: 3, since: position.sortedAt, isTruncated: false });
     expect(digest.people).toMatchObject([
       { actor: { did: author.did }, postCount: 2 },
-      { actor: { did: friend.did }, postCount: 1 },
+      { actor: { did: otherAuthor.did }, postCount: 1 },
     ]);
   });
 
@@ -78,9 +78,9 @@ describe('catch-up digest', () => {
   });
 
   it('ranks links by the count of different sharers, ignoring tracking parameters', async () => {
-    const friend = await createFollowedAccount();
+    const otherAuthor = await createFollowedAccount();
     await createLinkPost(author, 'shared', 'https://example.com/trains');
-    await createLinkPost(friend, 'shared', 'https://www.example.com/trains/?utm_source=mail');
+    await createLinkPost(otherAuthor, 'shared', 'https://www.example.com/trains/?utm_source=mail');
     for (const text of ['one', 'two', 'three']) {
       await createLinkPost(author, text, 'https://example.com/shop');
     }
@@ -127,12 +127,12 @@ describe('catch-up items', () => {
   });
 
   it("lists one person's posts and reposts", async () => {
-    const friend = await createFollowedAccount();
+    const otherAuthor = await createFollowedAccount();
     await createPost(author, 'other');
-    await createRepost(friend, await createPost(author, 'reposted'));
-    await createPost(friend, 'written');
+    await createRepost(otherAuthor, await createPost(author, 'reposted'));
+    await createPost(otherAuthor, 'written');
 
-    expect(await listTexts({ actorDid: friend.did })).toEqual(['written', 'reposted']);
+    expect(await listTexts({ actorDid: otherAuthor.did })).toEqual(['written', 'reposted']);
   });
 
   it('lists the posts that share a link', async () => {

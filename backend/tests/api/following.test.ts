@@ -14,6 +14,7 @@ import { putPreferences } from '../support/preferences.js';
 import {
   createBlock,
   createPost,
+  createQuote,
   createRecord,
   createReply,
   createRepost,
@@ -23,16 +24,12 @@ import { addLabel, waitForIndexing } from '../support/test-backend.js';
 import { createTestAccount, createTestUser, signIn } from '../support/test-user.js';
 import { buildMutedWordPreference, buildPreference } from '../support/views.js';
 
-const stranger = await createTestAccount({ name: 'stranger' });
+const unfollowedAccount = await createTestAccount({ name: 'other' });
 let reader;
 let author;
 
 async function createAccounts() {
   ({ reader, author } = await createReaderAndAuthor());
-}
-
-function createQuote(user, text, record) {
-  return createPost(user, text, { embed: { $type: 'app.bsky.embed.record', record } });
 }
 
 describe('paging', () => {
@@ -71,7 +68,7 @@ describe('paging', () => {
 
   it('lands below a repost that was undone and made again', async () => {
     const olderPost = await createPost(author, 'older');
-    const post = await createPost(stranger, 'reposted');
+    const post = await createPost(unfollowedAccount, 'reposted');
     const repost = await createRepost(author, post);
     const [savedItem] = (await getFollowingPage(reader)).items;
     await deleteRecord(author, repost);
@@ -114,7 +111,11 @@ describe('replies', () => {
     const deletedPost = await createPost(author, 'deleted');
     await createReply(author, 'to deleted', deletedPost);
     await deleteRecord(author, deletedPost);
-    await createReply(author, 'to stranger', await createPost(stranger, 'by stranger'));
+    await createReply(
+      author,
+      'to unfollowed',
+      await createPost(unfollowedAccount, 'by unfollowed'),
+    );
     await createReply(author, 'to reader', await createPost(reader, 'by reader'));
     await createReply(author, 'to author', await createPost(author, 'by author'));
   });
@@ -166,10 +167,10 @@ describe('moderation', () => {
   });
 
   it('shows nothing of a blocked account that is reposted and quoted', async () => {
-    const post = await createPost(stranger, 'blocked');
+    const post = await createPost(unfollowedAccount, 'blocked');
     await createRepost(author, post);
     await createQuote(author, 'quote', post);
-    await createBlock(reader, stranger);
+    await createBlock(reader, unfollowedAccount);
 
     const { items } = await getFollowingPage(reader);
 

@@ -1,12 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
 import { request as sendHttpRequest } from 'node:http';
-import path from 'node:path';
 
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { listDataDirectory } from '../support/data-directory.js';
 import { expectError } from '../support/expect-error.js';
 import {
   buildNewPost,
@@ -15,7 +14,7 @@ import {
   publishPosts,
   uploadFile,
 } from '../support/publishing.js';
-import { backendUrl, getTestAppContext } from '../support/test-backend.js';
+import { backendUrl } from '../support/test-backend.js';
 import { createTestUser } from '../support/test-user.js';
 
 let user;
@@ -34,7 +33,7 @@ async function postImage(bytes, filename) {
 }
 
 function listTemporaryFiles() {
-  return readdir(path.join(getTestAppContext().config.dataDirectory, 'uploads'));
+  return listDataDirectory('uploads');
 }
 
 describe('POST /media with an image', () => {
@@ -190,10 +189,10 @@ describe('the temporary file of an upload', () => {
     request.write(
       `--x\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n${'a'.repeat(100_000)}`,
     );
-    await expect.poll(listTemporaryFiles, { timeout: 10_000 }).toHaveLength(1);
+    await expect.poll(listTemporaryFiles).toHaveLength(1);
 
     await once(request.destroy(), 'error');
 
-    await expect.poll(listTemporaryFiles, { timeout: 10_000 }).toEqual([]);
+    await expect.poll(listTemporaryFiles).toEqual([]);
   });
 });

@@ -1,13 +1,14 @@
-import { app } from '@bsky/sdk/lexicons';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { expectError } from '../support/expect-error.js';
+import { muteActor } from '../support/moderation.js';
 import { putPreferences } from '../support/preferences.js';
 import {
   createBlock,
   createFollow,
   createLike,
   createPost,
+  createQuote,
   createReply,
   createRepost,
   deleteRecord,
@@ -15,6 +16,7 @@ import {
 import { waitForIndexing } from '../support/test-backend.js';
 import { connectSocket, recordEvents } from '../support/test-socket.js';
 import { createTestAccount, createTestUser } from '../support/test-user.js';
+import { buildMutedWordPreference } from '../support/views.js';
 
 let user;
 let sender;
@@ -43,10 +45,6 @@ function createMention() {
   });
 }
 
-function createQuote() {
-  return createPost(sender, 'Look', { embed: { $type: 'app.bsky.embed.record', record: post } });
-}
-
 beforeEach(async () => {
   [user, sender] = await Promise.all([createTestUser(), createTestAccount()]);
   post = await createPost(user, 'Three days on the ridge');
@@ -60,7 +58,7 @@ describe('GET /notifications', () => {
     await createFollow(sender, user);
     const reply = await createReply(sender, 'Which side?', post);
     const mention = await createMention();
-    const quote = await createQuote();
+    const quote = await createQuote(sender, 'Look', post);
 
     const { items } = await listNotifications();
 
@@ -96,7 +94,7 @@ describe('GET /notifications', () => {
     await createLike(sender, post);
     await createReply(sender, 'Which side?', post);
     await createMention();
-    await createQuote();
+    await createQuote(sender, 'Look', post);
 
     const { items } = await listNotifications({ filter: 'mentions' });
 
@@ -118,10 +116,7 @@ describe('GET /notifications', () => {
   it.each([
     ['its post is deleted', () => deleteRecord(user, post)],
     ['its author is blocked', () => createBlock(user, sender)],
-    [
-      'its author is muted',
-      () => user.client.call(app.bsky.graph.muteActor, { actor: sender.did }),
-    ],
+    ['its author is muted', () => muteActor(user, sender)],
   ])('omits a like once %s', async (_condition, arrange) => {
     await createLike(sender, post);
     await arrange();
@@ -130,8 +125,7 @@ describe('GET /notifications', () => {
   });
 
   it('collapses a reply that has a muted word', async () => {
-    const items = [{ value: 'kale', targets: ['content'] }];
-    await putPreferences(user, [{ $type: 'app.bsky.actor.defs#mutedWordsPref', items }]);
+    await putPreferences(user, [buildMutedWordPreference('kale')]);
     await createReply(sender, 'More kale', post);
 
     const { posts } = await listNotifications();

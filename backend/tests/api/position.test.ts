@@ -83,14 +83,24 @@ describe('/position/following', () => {
     expect(await getPosition(user)).toEqual(laterPosition);
   });
 
-  it('names the invalid field and keeps the stored position', async () => {
+  it('names the invalid field of a write', async () => {
     const user = await createTestUser();
-    await putPosition(user, buildPosition('a'));
 
-    const response = await putPosition(user, buildPosition('b', { postUri: 'not a URI' }));
+    const response = await putPosition(user, buildPosition('a', { postUri: 'not a URI' }));
 
     expectError(response, 400, 'INVALID_REQUEST');
     expect(response.body.error.message).toContain('postUri');
+  });
+
+  it('keeps the stored position after an invalid write', async () => {
+    const user = await createTestUser();
+    await putPosition(user, buildPosition('a'));
+
+    await putPosition(
+      user,
+      buildPosition('b', { postUri: 'not a URI', updatedAt: new Date() }),
+    ).expect(400);
+
     expect(await getPosition(user)).toEqual(buildPosition('a'));
   });
 });

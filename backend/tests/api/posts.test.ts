@@ -6,6 +6,7 @@ import {
   createBlock,
   createLike,
   createPost,
+  createQuote,
   createReply,
   createRepost,
 } from '../support/records.js';
@@ -174,7 +175,7 @@ describe('the activity of a post', () => {
 
   it('lists the posts that quote it', async () => {
     const post = await createIndexedPost();
-    await createPost(author, 'quote', { embed: { $type: 'app.bsky.embed.record', record: post } });
+    await createQuote(author, 'quote', post);
 
     expect((await readAsReader(post, '/quotes')).items).toMatchObject([{ text: 'quote' }]);
   });

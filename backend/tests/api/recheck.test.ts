@@ -9,7 +9,13 @@ import {
   requestRecheck,
 } from '../support/moderation.js';
 import { putPreferences } from '../support/preferences.js';
-import { createFollow, createPost, createReply, createRepost } from '../support/records.js';
+import {
+  createFollow,
+  createPost,
+  createQuote,
+  createReply,
+  createRepost,
+} from '../support/records.js';
 import { waitForIndexing } from '../support/test-backend.js';
 import { createTestAccount, createTestUser } from '../support/test-user.js';
 import { buildPreference } from '../support/views.js';
@@ -23,9 +29,7 @@ const repostedPost = await createPost(unfollowedAuthor, 'repost');
 const parentPost = await createPost(parentAuthor, 'parent');
 await createReply(author, 'reply', parentPost);
 await createRepost(author, repostedPost);
-await createPost(author, 'quote', {
-  embed: { $type: 'app.bsky.embed.record', record: repostedPost },
-});
+await createQuote(author, 'quote', repostedPost);
 
 let reader;
 let loadedItems;

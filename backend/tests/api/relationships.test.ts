@@ -3,7 +3,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { expectError } from '../support/expect-error.js';
 import { getFollowingPage, getPostTexts } from '../support/following.js';
-import { addRelationship, getProfile, removeRelationship } from '../support/moderation.js';
+import {
+  addRelationship,
+  getProfile,
+  muteActor,
+  removeRelationship,
+} from '../support/moderation.js';
 import { createPost, createRepost } from '../support/records.js';
 import { createTestAccount, createTestUser } from '../support/test-user.js';
 
@@ -78,7 +83,7 @@ describe('a repost mute', () => {
   });
 
   it('applies again after a full mute, also if another app set it', async () => {
-    await user.client.call(app.bsky.graph.muteActor, { actor: target.did, onlyReposts: true });
+    await muteActor(user, target, { onlyReposts: true });
     await addRelationship(user, 'mute', target);
 
     await removeRelationship(user, 'mute', target);
@@ -87,7 +92,7 @@ describe('a repost mute', () => {
   });
 
   it("keeps another app's mute of quotes when it is removed", async () => {
-    await user.client.call(app.bsky.graph.muteActor, { actor: target.did, onlyQuoteposts: true });
+    await muteActor(user, target, { onlyQuoteposts: true });
     await addRelationship(user, 'repost-mute', target);
 
     await removeRelationship(user, 'repost-mute', target);

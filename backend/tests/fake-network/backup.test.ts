@@ -23,6 +23,14 @@ async function findBackupId({ did }) {
   return (await BackupModel.findOne({ where: { accountDid: did } })).id;
 }
 
+/** Returns the id of the backup. */
+async function createExpiredBackup(user) {
+  await collectBackup(user);
+  const id = await findBackupId(user);
+  await BackupModel.update({ createdAt: new Date(Date.now() - DAY_MS) }, { where: { id } });
+  return id;
+}
+
 describe('/backup', () => {
   it('holds the chat export', async () => {
     const user = await createTestUser();
@@ -118,15 +126,18 @@ describe('/backup', () => {
     await expect.poll(() => listDataDirectory('backups')).not.toContain(id);
   });
 
-  it('expires after a day', async () => {
+  it('serves no file after a day', async () => {
     const user = await createTestUser();
-    await collectBackup(user);
-    const id = await findBackupId(user);
-
-    await BackupModel.update({ createdAt: new Date(Date.now() - DAY_MS) }, { where: { id } });
+    await createExpiredBackup(user);
 
     expectError(await user.api.get('/backup/file'), 404, 'NOT_FOUND');
+  });
+
+  it('deletes the files of an expired backup at startup', async () => {
+    const id = await createExpiredBackup(await createTestUser());
+
     await restartBackend();
+
     expect(await listDataDirectory('backups')).not.toContain(id);
   });
 });

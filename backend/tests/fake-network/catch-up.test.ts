@@ -1,10 +1,10 @@
-import { app } from '@bsky/sdk/lexicons';
 import fc from 'fast-check';
 import { afterEach, beforeAll, describe, expect, it } from 'vitest';
 
 import { getCatchUpItems, runCatchUp } from '../support/catch-up.js';
 import { expectError } from '../support/expect-error.js';
 import { getPostTexts } from '../support/following.js';
+import { muteActor } from '../support/moderation.js';
 import { createFollow } from '../support/records.js';
 import { fakeNetwork } from '../support/test-backend.js';
 import { createTestAccount, createTestUser } from '../support/test-user.js';
@@ -35,16 +35,16 @@ function countExpectedItems(getKey) {
 
 beforeAll(async () => {
   reader = await createTestUser();
-  const [stranger, muted, ...authors] = await Promise.all(
+  const [unfollowedAccount, muted, ...authors] = await Promise.all(
     Array.from({ length: AUTHOR_COUNT + 2 }, () => createTestAccount()),
   );
   for (const account of [muted, ...authors]) await createFollow(reader, account);
-  await reader.client.call(app.bsky.graph.muteActor, { actor: muted.did });
+  await muteActor(reader, muted);
 
   await putPost(authors[0], POSITION_TIME_MS - 1, 'below the position');
   const anchor = await putPost(authors[0], POSITION_TIME_MS, 'the position');
   position = { postUri: anchor.uri, sortedAt: new Date(POSITION_TIME_MS).toISOString() };
-  const strangerPost = await putPost(stranger, POSITION_TIME_MS, 'not followed');
+  const unfollowedPost = await putPost(unfollowedAccount, POSITION_TIME_MS, 'not followed');
 
   const authorSequence = fc.sample(fc.constantFrom(...authors), { seed: 9, numRuns: ITEM_COUNT });
   for (const [index, author] of authorSequence.entries()) {
@@ -55,11 +55,11 @@ beforeAll(async () => {
       await putPost(author, timeMs, text);
       continue;
     }
-    const subject = await putPost(stranger, POSITION_TIME_MS, text);
+    const subject = await putPost(unfollowedAccount, POSITION_TIME_MS, text);
     await putRecord(author, 'app.bsky.feed.repost', timeMs, { subject });
     await putPost(muted, timeMs + 1, 'filtered');
     await putPost(author, timeMs + 2, 'filtered', {
-      reply: { root: strangerPost, parent: strangerPost },
+      reply: { root: unfollowedPost, parent: unfollowedPost },
     });
   }
 }, 60_000);

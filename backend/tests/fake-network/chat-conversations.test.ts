@@ -74,9 +74,9 @@ describe('a request', () => {
 
 describe('access', () => {
   it('refuses a chat with someone who accepts messages only from people they follow', async () => {
-    const [user, stranger] = await Promise.all([createTestUser(), createTestUser()]);
+    const [user, unfollowedAccount] = await Promise.all([createTestUser(), createTestUser()]);
 
-    const response = await user.api.post('/conversations').send({ did: stranger.did });
+    const response = await user.api.post('/conversations').send({ did: unfollowedAccount.did });
 
     expectError(response, 403, 'RECIPIENT_UNAVAILABLE');
   });

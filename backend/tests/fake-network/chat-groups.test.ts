@@ -19,8 +19,8 @@ async function createInvite({ displayName, ...linkSettings } = {}) {
     joinRule: 'anyone',
     ...linkSettings,
   });
-  const guest = await createTestUser({ displayName });
-  return { owner, guest, convoId, path: `/invites/${joinLink.code}` };
+  const invitee = await createTestUser({ displayName });
+  return { owner, invitee, convoId, path: `/invites/${joinLink.code}` };
 }
 
 describe('a group', () => {
@@ -87,9 +87,9 @@ describe('a group', () => {
     ['Pim\u202E', '\u200E\u2068Pim\u2069 joined with an invite link'],
     ['حديقة', '\u200E\u2068حديقة\u2069 joined with an invite link'],
   ])('isolates the name %j in a notice', async (displayName, expectedText) => {
-    const { owner, guest, convoId, path } = await createInvite({ displayName });
+    const { owner, invitee, convoId, path } = await createInvite({ displayName });
 
-    await guest.api.put(`${path}/join-request`).expect(200);
+    await invitee.api.put(`${path}/join-request`).expect(200);
 
     expect((await listTexts(owner, convoId)).at(-1)).toBe(expectedText);
   });
@@ -110,20 +110,20 @@ describe('an invite', () => {
   it("previews the group of the owner's new link", async () => {
     const { owner, convoId } = await createGroupChat();
     const { body: conversation } = await owner.api.post(`/groups/${convoId}/invite-link`);
-    const guest = await createTestUser();
+    const invitee = await createTestUser();
 
-    const { body } = await guest.api.get(`/invites/${conversation.group.inviteCode}`);
+    const { body } = await invitee.api.get(`/invites/${conversation.group.inviteCode}`);
 
     expect(body).toMatchObject({ state: 'open', name: 'Ridge walkers', memberCount: 2 });
   });
 
-  it("adds the group to the guest's chats", async () => {
-    const { guest, convoId, path } = await createInvite();
+  it("adds the group to the invitee's chats", async () => {
+    const { invitee, convoId, path } = await createInvite();
 
-    const { body } = await guest.api.put(`${path}/join-request`);
+    const { body } = await invitee.api.put(`${path}/join-request`);
 
     expect(body).toMatchObject({ state: 'member', convoId });
-    expect(await listConversations(guest)).toMatchObject([{ id: convoId }]);
+    expect(await listConversations(invitee)).toMatchObject([{ id: convoId }]);
   });
 
   it('is invalid if its code is unknown', async () => {
@@ -133,53 +133,53 @@ describe('an invite', () => {
   });
 
   it('is invalid once disabled', async () => {
-    const { owner, guest, convoId, path } = await createInvite();
+    const { owner, invitee, convoId, path } = await createInvite();
 
     await owner.api.delete(`/groups/${convoId}/invite-link`).expect(200);
 
-    expect((await guest.api.get(path)).body.state).toBe('invalid');
-    expectError(await guest.api.put(`${path}/join-request`), 410, 'INVITE_INVALID');
+    expect((await invitee.api.get(path)).body.state).toBe('invalid');
+    expectError(await invitee.api.put(`${path}/join-request`), 410, 'INVITE_INVALID');
   });
 
   it('is invalid while the group is full', async () => {
-    const { guest, convoId, path } = await createInvite();
+    const { invitee, convoId, path } = await createInvite();
 
     fakeNetwork.seedTarget.chat.findConvo(convoId).group.memberLimit = 2;
 
-    expect((await guest.api.get(path)).body.state).toBe('invalid');
-    expectError(await guest.api.put(`${path}/join-request`), 410, 'INVITE_INVALID');
+    expect((await invitee.api.get(path)).body.state).toBe('invalid');
+    expectError(await invitee.api.put(`${path}/join-request`), 410, 'INVITE_INVALID');
   });
 
   it('cannot be used while the group is locked', async () => {
-    const { owner, guest, convoId, path } = await createInvite();
+    const { owner, invitee, convoId, path } = await createInvite();
 
     await callChat(owner, chat.bsky.convo.lockConvo, { convoId });
 
-    expectError(await guest.api.put(`${path}/join-request`), 410, 'INVITE_INVALID');
+    expectError(await invitee.api.put(`${path}/join-request`), 410, 'INVITE_INVALID');
   });
 
   it("requires the owner's follow if its rule says so", async () => {
-    const { guest, path } = await createInvite({ joinRule: 'followedByOwner' });
+    const { invitee, path } = await createInvite({ joinRule: 'followedByOwner' });
 
-    expect((await guest.api.get(path)).body.state).toBe('followRequired');
-    expectError(await guest.api.put(`${path}/join-request`), 403, 'INVITE_FOLLOW_REQUIRED');
+    expect((await invitee.api.get(path)).body.state).toBe('followRequired');
+    expectError(await invitee.api.put(`${path}/join-request`), 403, 'INVITE_FOLLOW_REQUIRED');
   });
 
   it('stays pending until the owner approves', async () => {
-    const { owner, guest, convoId, path } = await createInvite({ requireApproval: true });
-    const { body: pendingInvite } = await guest.api.put(`${path}/join-request`);
+    const { owner, invitee, convoId, path } = await createInvite({ requireApproval: true });
+    const { body: pendingInvite } = await invitee.api.put(`${path}/join-request`);
 
-    await owner.api.post(`/groups/${convoId}/join-requests/${guest.did}/approve`).expect(200);
+    await owner.api.post(`/groups/${convoId}/join-requests/${invitee.did}/approve`).expect(200);
 
     expect(pendingInvite.state).toBe('pending');
-    expect((await guest.api.get(path)).body.state).toBe('member');
+    expect((await invitee.api.get(path)).body.state).toBe('member');
   });
 
   it('needs approval again after the request is withdrawn', async () => {
-    const { guest, path } = await createInvite({ requireApproval: true });
-    await guest.api.put(`${path}/join-request`).expect(200);
+    const { invitee, path } = await createInvite({ requireApproval: true });
+    await invitee.api.put(`${path}/join-request`).expect(200);
 
-    const { body } = await guest.api.delete(`${path}/join-request`);
+    const { body } = await invitee.api.delete(`${path}/join-request`);
 
     expect(body.state).toBe('approvalRequired');
   });
@@ -187,29 +187,29 @@ describe('an invite', () => {
 
 describe('a join request', () => {
   async function createJoinRequest() {
-    const { owner, guest, convoId, path } = await createInvite({ requireApproval: true });
-    await guest.api.put(`${path}/join-request`).expect(200);
-    return { owner, guest, listPath: `/groups/${convoId}/join-requests` };
+    const { owner, invitee, convoId, path } = await createInvite({ requireApproval: true });
+    await invitee.api.put(`${path}/join-request`).expect(200);
+    return { owner, invitee, listPath: `/groups/${convoId}/join-requests` };
   }
 
   it('is listed for the owner', async () => {
-    const { owner, guest, listPath } = await createJoinRequest();
+    const { owner, invitee, listPath } = await createJoinRequest();
 
-    expect((await owner.api.get(listPath)).body.items).toMatchObject([{ did: guest.did }]);
+    expect((await owner.api.get(listPath)).body.items).toMatchObject([{ did: invitee.did }]);
   });
 
   it('adds no member when rejected', async () => {
-    const { owner, guest, listPath } = await createJoinRequest();
+    const { owner, invitee, listPath } = await createJoinRequest();
 
-    const { body } = await owner.api.post(`${listPath}/${guest.did}/reject`);
+    const { body } = await owner.api.post(`${listPath}/${invitee.did}/reject`);
 
     expect(body.group).toMatchObject({ memberCount: 2, joinRequestCount: 0 });
   });
 
   it('cannot be approved by the person who made it', async () => {
-    const { guest, listPath } = await createJoinRequest();
+    const { invitee, listPath } = await createJoinRequest();
 
-    const response = await guest.api.post(`${listPath}/${guest.did}/approve`);
+    const response = await invitee.api.post(`${listPath}/${invitee.did}/approve`);
 
     expectError(response, 404, 'CONVERSATION_NOT_FOUND');
   });

@@ -19,18 +19,27 @@ async function connectSender() {
 }
 
 describe('message.send', () => {
-  it('keeps links and embeds a post', async () => {
-    const { sender, socket, convoId } = await connectSender();
-    const { uri: postUri } = await createPost(sender, 'A good map');
+  it('keeps links', async () => {
+    const { socket, convoId } = await connectSender();
     const segments = [
       { type: 'text', text: '🦊 see ' },
       { type: 'link', text: 'example.com', uri: 'https://example.com' },
     ];
-    const request = buildSendRequest(convoId, '', { segments, postUri });
+    const request = buildSendRequest(convoId, '', { segments });
 
     const { data } = await socket.emitWithAck('message.send', request);
 
-    expect(data.message).toMatchObject({ segments, record: { post: { text: 'A good map' } } });
+    expect(data.message).toMatchObject({ segments });
+  });
+
+  it('embeds a post', async () => {
+    const { sender, socket, convoId } = await connectSender();
+    const { uri: postUri } = await createPost(sender, 'A good map');
+    const request = buildSendRequest(convoId, 'Look', { postUri });
+
+    const { data } = await socket.emitWithAck('message.send', request);
+
+    expect(data.message.record).toMatchObject({ post: { text: 'A good map' } });
   });
 
   it.each([

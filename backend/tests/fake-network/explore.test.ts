@@ -1,12 +1,13 @@
-import { app } from '@bsky/sdk/lexicons';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { expectError } from '../support/expect-error.js';
 import { createTaggedPost } from '../support/hashtags.js';
+import { muteActor } from '../support/moderation.js';
 import { putPreferences } from '../support/preferences.js';
 import { createBlock, createRecord } from '../support/records.js';
 import { addLabel, fakeNetwork, restartBackend } from '../support/test-backend.js';
 import { createTestAccount, createTestUser } from '../support/test-user.js';
+import { buildMutedWordPreference } from '../support/views.js';
 
 const TRENDS_METHOD = 'app.bsky.unspecced.getTrends';
 const { faults, seedTarget } = fakeNetwork;
@@ -75,8 +76,7 @@ describe('trending hashtags', () => {
     'omits a trend that matches the muted word %s',
     async (value) => {
       const user = await createTestUser();
-      const items = [{ value, targets: ['content', 'tag'], actorTarget: 'all' }];
-      await putPreferences(user, [{ $type: 'app.bsky.actor.defs#mutedWordsPref', items }]);
+      await putPreferences(user, [buildMutedWordPreference(value)]);
 
       expect(await getTrendingTags(user)).toEqual(['NightTrains']);
     },
@@ -85,7 +85,7 @@ describe('trending hashtags', () => {
   it('omits blocked and muted accounts from the sample of authors', async () => {
     const user = await createTestUser();
     await createBlock(user, authors[0]);
-    await user.client.call(app.bsky.graph.muteActor, { actor: authors[1].did });
+    await muteActor(user, authors[1]);
 
     const [trend] = await getTrends(user);
 

@@ -1,6 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
 
-import { createLike, createPost, createRepost } from '../support/records.js';
+import { createLike, createPost, createQuote, createRepost } from '../support/records.js';
 import { fakeNetwork } from '../support/test-backend.js';
 import { createTestAccount, createTestUser } from '../support/test-user.js';
 
@@ -10,11 +10,10 @@ let post;
 beforeAll(async () => {
   reader = await createTestUser();
   post = await createPost(reader, 'text');
-  const embed = { $type: 'app.bsky.embed.record', record: post };
   for (const account of [reader, await createTestAccount()]) {
     await createLike(account, post);
     await createRepost(account, post);
-    const { uri, cid } = await createPost(account, 'quote', { embed });
+    const { uri, cid } = await createQuote(account, 'quote', post);
     await reader.api.put(`/bookmarks/${encodeURIComponent(uri)}`).send({ cid });
   }
 });

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { Client } from '@atproto/lex';
 import { PasswordSession } from '@atproto/lex-password-session';
 import { app } from '@bsky/sdk/lexicons';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import testLogins from '../../dev/accounts.json' with { type: 'json' };
 import { startFakeNetwork } from '../../dev/network/fake-network.js';
@@ -43,7 +43,7 @@ async function getTimelinePosts({ handle, password, authFactorToken }) {
   return feed.map((item) => item.post);
 }
 
-test('equal seededAt values give equal identifiers, with a cold or a warm cache', async () => {
+it('gives equal identifiers for equal seededAt values, with a cold or a warm cache', async () => {
   const secondNetwork = await startFakeNetwork({ port: 0 });
   onTestFinished(() => secondNetwork.close());
 
@@ -52,7 +52,7 @@ test('equal seededAt values give equal identifiers, with a cold or a warm cache'
   expect(secondResult).toEqual(seedResult);
 });
 
-test('no two posts have the same text', () => {
+it('gives each post a different text', () => {
   const texts = flattenThreads([...WRITTEN_POSTS, ...generateHistory()]).map(
     ({ post }) => post.text,
   );
@@ -60,7 +60,7 @@ test('no two posts have the same text', () => {
   expect(texts).toEqual([...new Set(texts)]);
 });
 
-test('every reply is newer than its parent', () => {
+it('dates every reply after its parent', () => {
   const invalidReplies = flattenThreads(WRITTEN_POSTS).filter(
     ({ post, parent }) => parent && post.minutesAgo >= parent.minutesAgo,
   );
@@ -68,13 +68,13 @@ test('every reply is newer than its parent', () => {
   expect(invalidReplies).toEqual([]);
 });
 
-test('each test login’s timeline starts with a different post', async () => {
+it('starts the timeline of each test login with a different post', async () => {
   const timelines = await Promise.all(testLogins.map(getTimelinePosts));
 
   expect(new Set(timelines.map(([firstPost]) => firstPost.uri)).size).toBe(testLogins.length);
 });
 
-test('the first login’s timeline has every embed view within 80 items', async () => {
+it('has every embed view within 80 timeline items of the first login', async () => {
   const posts = await getTimelinePosts(testLogins[0]);
 
   expect(posts.flatMap(({ embed }) => [embed?.$type, embed?.record?.$type])).toEqual(

@@ -94,12 +94,12 @@ it('aborts the upload at the video service when the app cancels', async () => {
   addFault('uploadPart', { type: 'delay', delayMs: 20_000 });
   const request = uploadFile(user, clip, 'clip.mp4');
   const outcome = Promise.allSettled([request]);
-  await expect.poll(() => countRequests('uploadPart'), { timeout: 10_000 }).toBe(1);
+  await expect.poll(() => countRequests('uploadPart')).toBe(1);
 
   request.abort();
   await outcome;
 
-  await expect.poll(() => countRequests('abortUpload'), { timeout: 10_000 }).toBe(1);
+  await expect.poll(() => countRequests('abortUpload')).toBe(1);
 });
 
 it.each([

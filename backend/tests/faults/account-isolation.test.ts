@@ -30,7 +30,7 @@ async function readStorage() {
 }
 
 /** Writes a row for `user` into every table. Two users can pass the same identifiers. */
-async function storeEverything(user, { post, mutedDid, sendRequest }) {
+async function populateTables(user, { post, mutedDid, sendRequest }) {
   const position = buildPosition({ ...post, sortedAt: new Date().toISOString() });
   await user.api.put('/position/following').send(position).expect(200);
   await user.api.put(`/relationships/repost-mute/${mutedDid}`).expect(200);
@@ -60,7 +60,7 @@ beforeEach(async () => {
     mutedDid: (await createTestAccount()).did,
     sendRequest: buildSendRequest(convoId, 'Hello'),
   };
-  archive = await storeEverything(owner, identifiers);
+  archive = await populateTables(owner, identifiers);
 });
 
 afterEach(async () => {
@@ -68,7 +68,7 @@ afterEach(async () => {
     await (await signIn(account)).api.delete('/account-data');
 });
 
-it('storeEverything writes to every table', async () => {
+it('populateTables writes to every table', async () => {
   const emptyEntries = Object.entries(await readStorage()).filter(([, rows]) => rows.length === 0);
 
   expect(emptyEntries).toEqual([]);
@@ -92,7 +92,7 @@ describe("an account's rows and files", () => {
     const expectedStorage = await readStorage();
     const otherUser = await signIn(otherAccount);
 
-    await storeEverything({ ...otherAccount, ...otherUser }, identifiers);
+    await populateTables({ ...otherAccount, ...otherUser }, identifiers);
     for (const path of [
       `/relationships/repost-mute/${identifiers.mutedDid}`,
       `/archives/${archive.id}`,

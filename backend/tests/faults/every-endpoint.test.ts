@@ -26,31 +26,39 @@ const BODILESS_OPERATION_PATTERN =
 const PREFERENCE_METHOD_PATTERN = /\.(getPreferences|labeler\.getServices)$/;
 const JWT_PREFIX = 'eyJ';
 
-function stall(_url, { signal }) {
+function waitForAbort(_url, { signal }) {
   return new Promise((_resolve, reject) => {
     signal.addEventListener('abort', () => reject(signal.reason));
   });
 }
 
-function answerWith(status, text) {
+function createFixedTransport(status, text) {
   const headers = { 'content-type': 'application/json' };
   return async () => new Response(text, { status, headers });
 }
 
 /** Several bodies hold the user's text, which must not reach the log. */
 const FAULTS = [
-  { name: 'is slow', transport: stall, environment: { NETWORK_TIMEOUT_MS: '200' } },
+  { name: 'is slow', transport: waitForAbort, environment: { NETWORK_TIMEOUT_MS: '200' } },
   { name: 'is down', transport: () => Promise.reject(new TypeError('fetch failed')) },
   {
     name: 'fails',
-    transport: answerWith(500, `{"error":"Failed","message":"${WORKLOAD_KEYWORD}"}`),
+    transport: createFixedTransport(500, `{"error":"Failed","message":"${WORKLOAD_KEYWORD}"}`),
   },
-  { name: 'is rate-limiting', transport: answerWith(429, '{}'), expectedCode: 'RATE_LIMITED' },
-  { name: 'sends invalid JSON', transport: answerWith(200, WORKLOAD_KEYWORD), isGarbage: true },
-  { name: 'sends null', transport: answerWith(200, 'null'), isGarbage: true },
+  {
+    name: 'is rate-limiting',
+    transport: createFixedTransport(429, '{}'),
+    expectedCode: 'RATE_LIMITED',
+  },
+  {
+    name: 'sends invalid JSON',
+    transport: createFixedTransport(200, WORKLOAD_KEYWORD),
+    isGarbage: true,
+  },
+  { name: 'sends null', transport: createFixedTransport(200, 'null'), isGarbage: true },
   {
     name: 'sends wrong fields',
-    transport: answerWith(200, `{"did":"${WORKLOAD_KEYWORD}","commit":0,"rev":0}`),
+    transport: createFixedTransport(200, `{"did":"${WORKLOAD_KEYWORD}","commit":0,"rev":0}`),
     isGarbage: true,
   },
 ];

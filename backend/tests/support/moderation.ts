@@ -1,3 +1,5 @@
+import { app } from '@bsky/sdk/lexicons';
+
 import { waitForIndexing } from './test-backend.js';
 
 export async function addRelationship({ api }, type, { did }) {
@@ -8,6 +10,11 @@ export async function addRelationship({ api }, type, { did }) {
 export async function removeRelationship({ api }, type, { did }) {
   const { body } = await api.delete(`/relationships/${type}/${did}`).expect(200);
   return body;
+}
+
+/** Mutes as another app would. `scope` may hold `onlyReposts` or `onlyQuoteposts`. */
+export function muteActor({ client }, { did }, scope) {
+  return client.call(app.bsky.graph.muteActor, { actor: did, ...scope });
 }
 
 export async function getProfile({ api }, { did }) {

@@ -20,6 +20,10 @@ export function createReply(user, text, parent, root = parent) {
   return createPost(user, text, { reply: { parent, root } });
 }
 
+export function createQuote(user, text, record) {
+  return createPost(user, text, { embed: { $type: 'app.bsky.embed.record', record } });
+}
+
 export function createRepost(user, post, fields) {
   return createRecord(user, 'app.bsky.feed.repost', { subject: post, ...fields });
 }

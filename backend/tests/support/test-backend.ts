@@ -8,12 +8,11 @@ import supertest from 'supertest';
 import { afterAll } from 'vitest';
 
 import { buildLoopbackEnvironment } from '../../dev/loopback-environment.js';
+import { LOOPBACK_HOST } from '../../dev/public-host.js';
 import { parseConfig } from '../../src/config/config.js';
 import { createLogger } from '../../src/shared/logger.js';
 import { startServer } from '../../src/start-server.js';
 import { openTestNetwork } from './test-network.js';
-
-const HOST = '127.0.0.1';
 
 export const network = await openTestNetwork();
 /** Defined only without INTEROP_NETWORK, so for the tests in tests/fake-network. */
@@ -21,9 +20,9 @@ export const fakeNetwork = network.fake;
 /** Every line that the backend has logged. */
 export const logLines = [];
 
-const port = await getPort({ host: HOST });
+const port = await getPort({ host: LOOPBACK_HOST });
 const dataDirectory = await mkdtemp(path.join(tmpdir(), 'dogear-test-'));
-export const backendUrl = `http://${HOST}:${port}`;
+export const backendUrl = `http://${LOOPBACK_HOST}:${port}`;
 
 function recordLogLine(line) {
   logLines.push(line);

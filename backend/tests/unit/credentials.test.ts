@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { normalizeCredentials } from '../../src/modules/session/credentials.js';
 
-function normalize(fields) {
+function normalizeFields(fields) {
   return normalizeCredentials(
     { identifier: 'mira.example.com', password: 'secret', ...fields },
     'https://bsky.social',
@@ -18,7 +18,7 @@ describe('normalizeCredentials', () => {
     ['@Mira', 'mira.bsky.social'],
     ['did:web:example.com', 'did:web:example.com'],
   ])('reads the identifier %j as %s', (identifier, expected) => {
-    expect(normalize({ identifier }).identifier).toBe(expected);
+    expect(normalizeFields({ identifier }).identifier).toBe(expected);
   });
 
   it.each([
@@ -29,28 +29,30 @@ describe('normalizeCredentials', () => {
     [' ', 'https://bsky.social'],
     [undefined, 'https://bsky.social'],
   ])('reads the server address %j as %s', (serviceUrl, expected) => {
-    expect(normalize({ serviceUrl }).serviceUrl).toBe(expected);
+    expect(normalizeFields({ serviceUrl }).serviceUrl).toBe(expected);
   });
 
   it.each(['my server', 'ftp://pds.example.com', 'mira@example.com', 'https://'])(
     'rejects the server address %j',
     (serviceUrl) => {
-      expect(() => normalize({ serviceUrl })).toThrow('serviceUrl is not a server address');
+      expect(() => normalizeFields({ serviceUrl })).toThrow('serviceUrl is not a server address');
     },
   );
 
   it('trims a pasted app password', () => {
-    expect(normalize({ password: ' abcd-efgh-2345-mnop\n' }).password).toBe('abcd-efgh-2345-mnop');
+    expect(normalizeFields({ password: ' abcd-efgh-2345-mnop\n' }).password).toBe(
+      'abcd-efgh-2345-mnop',
+    );
   });
 
   it('leaves an account password unchanged', () => {
-    expect(normalize({ password: ' Ｐass word ' }).password).toBe(' Ｐass word ');
+    expect(normalizeFields({ password: ' Ｐass word ' }).password).toBe(' Ｐass word ');
   });
 
   it.each([
     [' abcde-23456 ', 'ABCDE-23456'],
     ['', undefined],
   ])('reads the 2FA code %j as %j', (authFactorToken, expected) => {
-    expect(normalize({ authFactorToken }).authFactorToken).toBe(expected);
+    expect(normalizeFields({ authFactorToken }).authFactorToken).toBe(expected);
   });
 });

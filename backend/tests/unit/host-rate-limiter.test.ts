@@ -106,7 +106,7 @@ describe('HostRateLimiter', () => {
     await expect(sendRequest(limiter)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
   });
 
-  it('ignores the higher count of a response that was overtaken', async () => {
+  it('ignores the higher count of an out-of-order response', async () => {
     const limiter = new HostRateLimiter();
     await sendRequest(limiter, buildCountedResponse(1));
 

@@ -13,7 +13,7 @@ beforeEach(() => {
   window = new FeedWindow((query) => readTimelinePage(timeline.readPage, query));
 });
 
-function openAt({ itemKey, sortedAt }) {
+function openWindowAt({ itemKey, sortedAt }) {
   return window.open({ postUri: itemKey, sortedAt });
 }
 
@@ -26,7 +26,7 @@ describe('a position', () => {
     const savedEntry = timeline.addEntries(200);
     timeline.addEntries(1500);
 
-    const page = await openAt(savedEntry);
+    const page = await openWindowAt(savedEntry);
 
     expect(page).toMatchObject({ anchorItemKey: savedEntry.itemKey, newerItemCount: 1475 });
     expect(getItemKeys(page.items).indexOf(savedEntry.itemKey)).toBe(25);
@@ -50,7 +50,7 @@ describe('a position', () => {
     timeline.addEntries(1500);
     timeline.deleteEntry(savedEntry);
 
-    const page = await openAt(savedEntry);
+    const page = await openWindowAt(savedEntry);
 
     expect(page.anchorItemKey).toBe(olderEntry.itemKey);
   });
@@ -62,7 +62,7 @@ describe('a position', () => {
     timeline.addEntries(10);
     timeline.addEntries(1, { itemKey: savedEntry.itemKey });
 
-    const page = await openAt(savedEntry);
+    const page = await openWindowAt(savedEntry);
 
     expect(page.anchorItemKey).toBe(olderEntry.itemKey);
   });
@@ -75,7 +75,7 @@ describe('a position', () => {
     const savedItem = window.items.find((item) => item.itemKey === repost.itemKey);
     timeline.addEntries(700);
 
-    const page = await openAt(savedItem);
+    const page = await openWindowAt(savedItem);
 
     expect(page.anchorItemKey).toBe(repost.itemKey);
   });
@@ -83,7 +83,7 @@ describe('a position', () => {
   it('opens the top page without an anchor if it is older than all history', async () => {
     const newestEntry = timeline.addEntries(1000);
 
-    const page = await openAt({ itemKey: 'expired', sortedAt: '2020-01-01T00:00:00Z' });
+    const page = await openWindowAt({ itemKey: 'expired', sortedAt: '2020-01-01T00:00:00Z' });
 
     expect(page.anchorItemKey).toBeUndefined();
     expect(page.items[0].itemKey).toBe(newestEntry.itemKey);
@@ -104,7 +104,7 @@ describe('newer pages', () => {
   it('hold at most 100 items when every item falls within the overlap', async () => {
     const savedEntry = timeline.addEntries(30, { intervalMs: 1 });
     timeline.addEntries(1500, { intervalMs: 1 });
-    await openAt(savedEntry);
+    await openWindowAt(savedEntry);
 
     await window.loadToTop();
 
@@ -114,7 +114,7 @@ describe('newer pages', () => {
   it('start at a checkpoint instead of the top', async () => {
     const savedEntry = timeline.addEntries(30);
     timeline.addEntries(1500);
-    await openAt(savedEntry);
+    await openWindowAt(savedEntry);
     timeline.readCount = 0;
 
     await window.loadNewerPage();
@@ -135,7 +135,7 @@ describe('newer pages', () => {
   it('count unfiltered arrivals from a recount onward', async () => {
     const savedEntry = timeline.addEntries(30);
     timeline.addEntries(700);
-    await openAt(savedEntry);
+    await openWindowAt(savedEntry);
     timeline.addEntries(200);
     timeline.addEntries(50, { isFiltered: true });
 
@@ -160,7 +160,7 @@ describe('newer pages', () => {
   it('do not mistake an expired cursor for the end of history', async () => {
     const savedEntry = timeline.addEntries(30);
     timeline.addEntries(700);
-    await openAt(savedEntry);
+    await openWindowAt(savedEntry);
     timeline.expireCursors();
 
     const page = await window.loadNewerPage();
@@ -216,7 +216,7 @@ describe('cursors', () => {
   it.each([0, 2, -1])('rebuild the feed from stored page %i alone', async (pageIndex) => {
     const savedEntry = timeline.addEntries(400);
     timeline.addEntries(400);
-    await openAt(savedEntry);
+    await openWindowAt(savedEntry);
     await window.loadToTop();
     await window.loadOlderPage();
     window.pages = [window.pages.at(pageIndex)];
@@ -232,7 +232,7 @@ describe('cursors', () => {
     const savedEntry = timeline.addEntries(30);
     timeline.addEntries(9000);
 
-    const page = await openAt(savedEntry);
+    const page = await openWindowAt(savedEntry);
 
     expect(cursorSchema.safeParse(page.newerCursor).success).toBe(true);
   });
