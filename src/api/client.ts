@@ -30,8 +30,15 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   async function requireTokens(): Promise<Tokens> {
     const tokens = await options.readTokens();
-    if (!tokens) throw new ApiError('SESSION_REVOKED', 'The secure store holds no tokens');
-    return tokens;
+    if (tokens) return tokens;
+    options.onSessionRevoked();
+    throw new ApiError('SESSION_REVOKED', 'The secure store holds no tokens');
+  }
+
+  /** A sign-in can replace the tokens while a request of the previous session is in flight. */
+  async function isCurrentToken(accessToken: string): Promise<boolean> {
+    const tokens = await options.readTokens();
+    return tokens?.accessJwt === accessToken;
   }
 
   async function replaceAccessToken(expiredToken: string): Promise<string> {
@@ -40,33 +47,35 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     if (isAlreadyReplaced) return tokens.accessJwt;
 
     const session = await refreshSession(backend, tokens.refreshJwt);
-    await options.onSessionRefreshed(session);
+    if (await isCurrentToken(expiredToken)) await options.onSessionRefreshed(session);
     return session.accessJwt;
   }
 
-  async function runWithRefresh<Result>(
+  async function runWithRevocationCheck<Result>(
     operation: (accessToken: string) => Promise<Result>,
+    accessToken: string,
   ): Promise<Result> {
-    const { accessJwt } = await requireTokens();
     try {
-      return await operation(accessJwt);
+      return await operation(accessToken);
     } catch (error) {
-      if (!hasErrorCode(error, 'ACCESS_TOKEN_INVALID')) throw error;
-      pendingRefresh ??= replaceAccessToken(accessJwt).finally(() => {
-        pendingRefresh = null;
-      });
-      return operation(await pendingRefresh);
+      const isRevoked = hasErrorCode(error, 'SESSION_REVOKED');
+      if (isRevoked && (await isCurrentToken(accessToken))) options.onSessionRevoked();
+      throw error;
     }
   }
 
   async function runWithAccessToken<Result>(
     operation: (accessToken: string) => Promise<Result>,
   ): Promise<Result> {
+    const { accessJwt } = await requireTokens();
     try {
-      return await runWithRefresh(operation);
+      return await runWithRevocationCheck(operation, accessJwt);
     } catch (error) {
-      if (hasErrorCode(error, 'SESSION_REVOKED')) options.onSessionRevoked();
-      throw error;
+      if (!hasErrorCode(error, 'ACCESS_TOKEN_INVALID')) throw error;
+      pendingRefresh ??= runWithRevocationCheck(replaceAccessToken, accessJwt).finally(() => {
+        pendingRefresh = null;
+      });
+      return runWithRevocationCheck(operation, await pendingRefresh);
     }
   }
 
