@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { SessionAccount } from '@/api/generated/types.gen';
 import { zSessionAccount } from '@/api/generated/zod.gen';
+import { buildLenientListSchema } from '@/storage/buildLenientListSchema';
 import { allowAccountWrites } from '@/storage/deviceStorage';
 import { clearInstances, memoizeByDevice } from '@/storage/instanceCache';
 import { createPersistedStore } from '@/storage/persistedStore';
@@ -18,7 +19,7 @@ export type Account = z.infer<typeof accountSchema>;
 const getAccountsStore = memoizeByDevice(() =>
   createPersistedStore({
     key: 'accounts',
-    schema: z.object({ accounts: z.array(accountSchema) }),
+    schema: z.object({ accounts: buildLenientListSchema(accountSchema) }),
     initialState: { accounts: [] },
   }),
 );
