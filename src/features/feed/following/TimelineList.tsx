@@ -56,7 +56,7 @@ export function TimelineList({ timelineWindow }: { timelineWindow: TimelineWindo
   const [initialScroll] = useState(() =>
     getInitialScroll(rows, getTimelineStore(did).getState().viewport),
   );
-  const { listProps, flushPosition } = usePositionTracking(listRef, rows);
+  const { listProps, flushPosition } = usePositionTracking(listRef, rows, timelineWindow);
   const refreshProps = usePullToRefresh(refreshPages);
   useEdgePaging(query, rows);
 

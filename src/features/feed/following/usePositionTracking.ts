@@ -12,6 +12,7 @@ import { savePosition } from './savePosition';
 import { findMatchingRow } from './timelineRows';
 import type { TimelineRow } from './timelineRows';
 import { getTimelineStore } from './timelineStore';
+import type { TimelineWindow } from './timelineStore';
 import { isUserScroll, readViewportAnchor } from './viewportAnchor';
 
 const POSITION_SAVE_DELAY_MS = 2000;
@@ -26,6 +27,7 @@ interface PositionTracking {
 export function usePositionTracking(
   listRef: RefObject<LegendListRef | null>,
   rows: TimelineRow[],
+  timelineWindow: TimelineWindow,
 ): PositionTracking {
   const scope = useAccountScope();
   const timelineStore = getTimelineStore(scope.did);
@@ -34,6 +36,9 @@ export function usePositionTracking(
   const restingAnchorRef = useRef<Anchor | null>(null);
 
   const saveAfterDelay = useDebouncedCallback((anchor: Anchor, scrolledAtMs: number) => {
+    // A jump unmounts this list, and that flush must not overwrite the jump's position.
+    if (timelineStore.getState().timelineWindow !== timelineWindow) return;
+
     const restingAnchor = restingAnchorRef.current;
     // Removing the resting item changes the anchor without any input.
     const startAnchor =
