@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { isTransientError } from '@/api/ApiError';
 import { useAccountScope } from '@/auth/AccountScope';
 import type { AccountScope } from '@/auth/AccountScope';
+import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useSetting } from '@/hooks/useSetting';
 import { getPositionStore } from '@/storage/timelineStorage';
 
@@ -30,8 +31,12 @@ export function useTimelineSync(): TimelineSync {
     // Only a query that has data is restarted, rather than awaited, by a refetch.
     initialData: null,
     staleTime: 0,
-    refetchOnWindowFocus: true,
     refetchOnReconnect: true,
+  });
+
+  // `refetchOnWindowFocus` would await a sync suspended in the background, and use its stale read.
+  useAppStateChange((isForeground) => {
+    if (isForeground) void restartSync(scope);
   });
 
   useEffect(
