@@ -12,6 +12,8 @@ const savedPositionSchema = z.object({
   isPending: z.boolean(),
   /** `updatedAt` of the latest backend record that this device has handled. */
   lastRemoteUpdatedAt: z.string().nullable(),
+  /** Another device's position to continue from. After a local write the backend no longer has it. */
+  remoteOffer: zTimelinePosition.nullable().catch(null),
 });
 
 export type SavedPosition = z.infer<typeof savedPositionSchema>;
@@ -21,7 +23,12 @@ export const getPositionStore = memoizeByAccount((did) =>
   createPersistedStore({
     key: buildAccountKey(did, 'position'),
     schema: savedPositionSchema,
-    initialState: { position: null, isPending: false, lastRemoteUpdatedAt: null },
+    initialState: {
+      position: null,
+      isPending: false,
+      lastRemoteUpdatedAt: null,
+      remoteOffer: null,
+    },
   }),
 );
 

@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useAccountScope } from '@/auth/AccountScope';
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { showErrorToast } from '@/components/toast';
+import { getPositionStore } from '@/storage/timelineStorage';
 import { FLOATING_SHADOW } from '@/theme/shadows';
 
 import { describeOtherDevice } from './PositionMarker';
@@ -45,8 +47,8 @@ function JumpOffer({ icon, label, onAccept, onDismiss }: JumpOfferProps): ReactN
 /** The jumps that the user can take or dismiss. Neither ever happens by itself. */
 export function JumpOffers(): ReactNode {
   const scope = useAccountScope();
-  const { setState } = getTimelineStore(scope.did);
-  const remoteOffer = useTimelineState((state) => state.remoteOffer);
+  const positionStore = getPositionStore(scope.did);
+  const remoteOffer = useStore(positionStore, (state) => state.remoteOffer);
   const returnAnchor = useTimelineState((state) => state.returnAnchor);
 
   return (
@@ -59,7 +61,7 @@ export function JumpOffers(): ReactNode {
           icon="sync"
           label={`Continue from ${describeOtherDevice(remoteOffer)}`}
           onAccept={() => acceptRemoteOffer(scope, remoteOffer)}
-          onDismiss={() => setState({ remoteOffer: null })}
+          onDismiss={() => positionStore.setState({ remoteOffer: null })}
         />
       )}
       {returnAnchor && (
@@ -67,7 +69,7 @@ export function JumpOffers(): ReactNode {
           icon="arrow-down"
           label="Back to where you were"
           onAccept={() => undoJumpToTop(scope, returnAnchor)}
-          onDismiss={() => setState({ returnAnchor: null })}
+          onDismiss={() => getTimelineStore(scope.did).setState({ returnAnchor: null })}
         />
       )}
     </View>

@@ -24,6 +24,7 @@ function findLoadedTop(scope: AccountScope): WindowContent | null {
   return {
     pages: selectPagesAround(pages, null),
     includeReplies: timelineWindow.includeReplies,
+    isCached: true,
     anchor: null,
   };
 }
@@ -52,12 +53,11 @@ export async function acceptRemoteOffer(
   scope: AccountScope,
   offer: TimelinePosition,
 ): Promise<void> {
-  const timelineStore = getTimelineStore(scope.did);
   const content = await loadWindowAt(scope, offer);
-  timelineStore.setState({ remoteOffer: null });
+  getPositionStore(scope.did).setState({ remoteOffer: null });
   if (!content?.anchor) return reportAnchorNotFound();
 
-  timelineStore.setState({ marker: { ...offer, ...content.anchor } });
+  getTimelineStore(scope.did).setState({ marker: { ...offer, ...content.anchor } });
   showWindow(scope, content);
   savePosition(scope, content.anchor);
 }

@@ -23,8 +23,6 @@ interface TimelineState {
   viewport: Anchor | null;
   /** The position that "You stopped here" marks. */
   marker: TimelinePosition | null;
-  /** Another device's position that the user can continue from. */
-  remoteOffer: TimelinePosition | null;
   /** The viewport before the last jump to the top. */
   returnAnchor: Anchor | null;
   /** True once the user has moved the viewport since the app last entered the foreground. */
@@ -44,7 +42,6 @@ function restoreState(did: string): TimelineState {
       : null,
     viewport: position,
     marker: position,
-    remoteOffer: null,
     returnAnchor: null,
     hasScrolled: false,
   };

@@ -1,5 +1,6 @@
 import { getAccountScope } from '@/auth/AccountScope';
 import { updateSettings } from '@/storage/settings';
+import { getPositionStore } from '@/storage/timelineStorage';
 import { buildFeedItem, buildFeedPage } from '@/testing/fixtures';
 import { restartApp, signInTestAccount } from '@/testing/testAccount';
 
@@ -27,6 +28,10 @@ function runSync() {
 
 function getTimelineState() {
   return getTimelineStore(scope.did).getState();
+}
+
+function getSavedPosition() {
+  return getPositionStore(scope.did).getState();
 }
 
 function setRemotePosition(ageMs: number) {
@@ -95,19 +100,29 @@ it('offers the remote position when the user has scrolled', async () => {
 
   await runSync();
 
-  expect(getTimelineState().remoteOffer).toMatchObject({ postUri: remoteAnchor.postUri });
+  expect(getSavedPosition().remoteOffer).toMatchObject({ postUri: remoteAnchor.postUri });
+});
+
+it('keeps an unanswered offer across a restart', async () => {
+  setRemotePosition(HOUR_MS);
+  savePosition(scope, localAnchor);
+  await runSync();
+
+  await restartApp();
+
+  expect(getSavedPosition().remoteOffer).toMatchObject({ postUri: remoteAnchor.postUri });
 });
 
 it('does not repeat a dismissed offer', async () => {
   setRemotePosition(0);
   savePosition(scope, localAnchor, Date.now() - HOUR_MS);
-  backend.setHandler(WRITE_ROUTE, () => getTimelineState().remoteOffer);
+  backend.setHandler(WRITE_ROUTE, () => getSavedPosition().remoteOffer);
   await runSync();
-  getTimelineStore(scope.did).setState({ remoteOffer: null });
+  getPositionStore(scope.did).setState({ remoteOffer: null });
 
   await runSync();
 
-  expect(getTimelineState().remoteOffer).toBeNull();
+  expect(getSavedPosition().remoteOffer).toBeNull();
 });
 
 it("sends the time of the scroll on the server's clock", async () => {
@@ -119,6 +134,14 @@ it("sends the time of the scroll on the server's clock", async () => {
 
   const { updatedAt } = backend.getRequests(WRITE_ROUTE)[0].body;
   expect(Date.parse(updatedAt)).toBeCloseTo(scrolledAtMs - 3 * HOUR_MS, -5);
+});
+
+it("stores no future time when the device's clock was set back after the scroll", async () => {
+  savePosition(scope, localAnchor, Date.now() + 3 * HOUR_MS);
+
+  await runSync();
+
+  expect(Date.parse(getSavedPosition().position.updatedAt)).toBeCloseTo(Date.now(), -5);
 });
 
 it('drops an unsent position in favour of a later remote one after a restart', async () => {
@@ -140,4 +163,21 @@ it('neither reads nor writes a position while sync is off', async () => {
   await runSync();
 
   expect(backend.requests.map(({ route }) => route)).toEqual([FEED_ROUTE]);
+});
+
+it('keeps a scroll made while the window reloads for the replies setting', async () => {
+  setRemotePosition(HOUR_MS);
+  await runSync();
+  updateSettings(scope.did, { unifiedReplies: false });
+  backend.setHandler(FEED_ROUTE, ({ query }) => {
+    getTimelineStore(scope.did).setState({ viewport: localAnchor });
+    return buildFeedPage(items, { anchorItemKey: query.postUri });
+  });
+
+  await runSync();
+
+  expect(getTimelineState()).toMatchObject({
+    viewport: localAnchor,
+    timelineWindow: { includeReplies: false },
+  });
 });

@@ -1,6 +1,6 @@
 import type { TimelinePosition } from '@/api/generated/types.gen';
 import { fetchPosition, putPosition } from '@/api/position';
-import { convertToServerTime } from '@/api/serverClock';
+import { convertToServerTime, getServerTime } from '@/api/serverClock';
 import type { AccountScope } from '@/auth/AccountScope';
 import { getDeviceId } from '@/storage/deviceIdentity';
 import { getSettingsStore } from '@/storage/settings';
@@ -15,7 +15,9 @@ import { loadTopWindow, loadWindowAt, showWindow } from './timelineWindow';
 
 function getPositionOnServerClock({ position, isPending }: SavedPosition): TimelinePosition | null {
   if (!position || !isPending) return position;
-  const updatedAt = new Date(convertToServerTime(Date.parse(position.updatedAt))).toISOString();
+  const scrolledAtMs = convertToServerTime(Date.parse(position.updatedAt));
+  // `scrolledAtMs` is in the future if the device's clock was set back after the scroll.
+  const updatedAt = new Date(Math.min(scrolledAtMs, getServerTime())).toISOString();
   return { ...position, updatedAt };
 }
 
@@ -43,14 +45,15 @@ async function jumpToRemotePosition(
     return;
   }
   const timelineStore = getTimelineStore(scope.did);
+  const positionStore = getPositionStore(scope.did);
   const hasScrolledWhileLoading = timelineStore.getState().hasScrolled;
   if (hasScrolledWhileLoading) {
-    timelineStore.setState({ remoteOffer: remote });
+    positionStore.setState({ remoteOffer: remote });
     return;
   }
   const position = { ...remote, ...content.anchor };
-  getPositionStore(scope.did).setState({ position, isPending: false });
-  timelineStore.setState({ marker: position, remoteOffer: null, returnAnchor: null });
+  positionStore.setState({ position, isPending: false, remoteOffer: null });
+  timelineStore.setState({ marker: position, returnAnchor: null });
   showWindow(scope, content);
 }
 
@@ -62,7 +65,7 @@ async function applyRemotePosition(
   if (!remote) return;
   const action = getRemoteAction(scope.did, remote);
   if (action === 'jump') await jumpToRemotePosition(scope, remote, signal);
-  if (action === 'offer') getTimelineStore(scope.did).setState({ remoteOffer: remote });
+  if (action === 'offer') getPositionStore(scope.did).setState({ remoteOffer: remote });
   getPositionStore(scope.did).setState({ lastRemoteUpdatedAt: remote.updatedAt });
 }
 
@@ -86,6 +89,8 @@ async function restoreWindow(scope: AccountScope, signal: AbortSignal): Promise<
     return;
 
   const content = viewport && (await loadWindowAt(scope, viewport, signal));
+  const hasMovedWhileLoading = timelineStore.getState().viewport !== viewport;
+  if (hasMovedWhileLoading) return restoreWindow(scope, signal);
   if (!content) {
     showWindow(scope, await loadTopWindow(scope, signal));
     if (viewport) reportAnchorNotFound();

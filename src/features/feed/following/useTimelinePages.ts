@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { onlineManager, useInfiniteQuery } from '@tanstack/react-query';
 import type { DefinedUseInfiniteQueryResult, InfiniteData } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -10,6 +10,9 @@ import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { getTimelineQueryOptions, requestRecount } from './timelineQuery';
 import type { TimelineWindow } from './timelineStore';
 import { cacheWindow } from './timelineWindow';
+
+/** A list that mounts again, as after an account switch, refreshes pages older than this. */
+const MAX_PAGE_AGE_MS = 30_000;
 
 export type TimelineQuery = DefinedUseInfiniteQueryResult<InfiniteData<FeedPage>>;
 
@@ -28,10 +31,16 @@ export function useTimelinePages(timelineWindow: TimelineWindow): TimelinePages 
     return query.fetchPreviousPage();
   }
 
-  const refreshCachedPages = useEffectEvent(() => {
-    if (timelineWindow.isCached) void refreshPages();
+  const refreshStalePages = useEffectEvent(() => {
+    const ageMs = Date.now() - query.dataUpdatedAt;
+    if (timelineWindow.isCached || ageMs > MAX_PAGE_AGE_MS) void refreshPages();
   });
-  useEffect(() => refreshCachedPages(), []);
+  useEffect(() => refreshStalePages(), []);
+
+  const handleOnlineChange = useEffectEvent((isOnline: boolean) => {
+    if (isOnline && query.isError) void refreshPages();
+  });
+  useEffect(() => onlineManager.subscribe((isOnline) => handleOnlineChange(isOnline)), []);
 
   const handlePublish = useEffectEvent(() => void refreshPages());
   useEffect(() => getPublishedPostStore(scope.did).subscribe(() => handlePublish()), [scope]);
