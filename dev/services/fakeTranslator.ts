@@ -1,4 +1,5 @@
 import type { Translator } from '@/services/translator';
+import { waitForDuration } from '@/utils/waitForDuration';
 
 import seedTranslations from './seedTranslations.json';
 
@@ -9,7 +10,7 @@ const DELAY_MS = 400;
 /** Translates the seed's foreign posts into English. Anything else is unsupported. */
 export const fakeTranslator: Translator = {
   async translateText({ text, sourceLanguage, targetLanguage }) {
-    await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
+    await waitForDuration(DELAY_MS);
     const englishText = ENGLISH_TEXTS.get(text);
     return englishText && targetLanguage === 'en' ? { text: englishText, sourceLanguage } : null;
   },

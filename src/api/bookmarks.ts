@@ -4,8 +4,8 @@ import { z } from 'zod';
 import type { ApiClient } from './client';
 import type { Bookmark, BookmarkPage, Post } from './generated/types.gen';
 import { zBookmarkPage } from './generated/zod.gen';
-import { buildPagedQueryOptions } from './pagedQuery';
-import type { PagedQueryOptions } from './pagedQuery';
+import { buildPagedQueryOptions } from './paging';
+import type { PagedQueryOptions } from './paging';
 
 const QUERY_KEY = ['savedPosts'];
 

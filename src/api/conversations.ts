@@ -9,8 +9,8 @@ import type {
   ConversationStatus,
 } from './generated/types.gen';
 import { zChatItemPage, zConversation, zConversationPage } from './generated/zod.gen';
-import type { PagedQueryOptions } from './pagedQuery';
 import { cursorPagingOptions } from './paging';
+import type { PagedQueryOptions } from './paging';
 import type { ApiRequest } from './transport';
 
 export const CONVERSATIONS_KEY = ['conversations'];
@@ -39,7 +39,7 @@ function buildSnapshotPagesOptions<Page extends { cursor?: string }>(
   };
 }
 
-function getPath(convoId: string): string {
+function getConversationPath(convoId: string): string {
   return `/conversations/${encodeURIComponent(convoId)}`;
 }
 
@@ -66,7 +66,7 @@ export function getConversationQueryOptions(
   return {
     queryKey: getConversationKey(convoId),
     queryFn: ({ signal }) =>
-      requestSnapshot(api, { path: getPath(convoId), schema: zConversation, signal }),
+      requestSnapshot(api, { path: getConversationPath(convoId), schema: zConversation, signal }),
   };
 }
 
@@ -74,7 +74,7 @@ export function getMessagesQueryOptions(
   api: ApiClient,
   convoId: string,
 ): PagedQueryOptions<Snapshot<ChatItemPage>> {
-  const request = { path: `${getPath(convoId)}/messages`, schema: zChatItemPage };
+  const request = { path: `${getConversationPath(convoId)}/messages`, schema: zChatItemPage };
   return {
     ...buildSnapshotPagesOptions(api, [...getConversationKey(convoId), 'messages'], request),
     // Socket events keep the history current.
@@ -93,11 +93,19 @@ export function openDirectChat(api: ApiClient, did: string): Promise<Conversatio
 }
 
 export function acceptChatRequest(api: ApiClient, convoId: string): Promise<Conversation> {
-  return api.request({ method: 'POST', path: `${getPath(convoId)}/accept`, schema: zConversation });
+  return api.request({
+    method: 'POST',
+    path: `${getConversationPath(convoId)}/accept`,
+    schema: zConversation,
+  });
 }
 
 export function markConversationRead(api: ApiClient, convoId: string): Promise<Conversation> {
-  return api.request({ method: 'POST', path: `${getPath(convoId)}/read`, schema: zConversation });
+  return api.request({
+    method: 'POST',
+    path: `${getConversationPath(convoId)}/read`,
+    schema: zConversation,
+  });
 }
 
 export function setConversationMuted(
@@ -106,9 +114,13 @@ export function setConversationMuted(
   isMuted: boolean,
 ): Promise<Conversation> {
   const method = isMuted ? 'PUT' : 'DELETE';
-  return api.request({ method, path: `${getPath(convoId)}/mute`, schema: zConversation });
+  return api.request({
+    method,
+    path: `${getConversationPath(convoId)}/mute`,
+    schema: zConversation,
+  });
 }
 
 export function leaveConversation(api: ApiClient, convoId: string): Promise<void> {
-  return api.request({ method: 'DELETE', path: getPath(convoId), schema: z.void() });
+  return api.request({ method: 'DELETE', path: getConversationPath(convoId), schema: z.void() });
 }

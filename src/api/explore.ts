@@ -3,8 +3,8 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import type { ApiClient } from './client';
 import type { FeedSummaryPage, TrendingHashtags } from './generated/types.gen';
 import { zFeedSummaryPage, zTrendingHashtags } from './generated/zod.gen';
-import { buildPagedQueryOptions } from './pagedQuery';
-import type { PagedQueryOptions } from './pagedQuery';
+import { buildPagedQueryOptions } from './paging';
+import type { PagedQueryOptions } from './paging';
 
 const STALE_TIME_MS = 5 * 60_000;
 

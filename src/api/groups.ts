@@ -9,15 +9,15 @@ import type {
   NewMembers,
 } from './generated/types.gen';
 import { zConversation, zGroupMemberPage, zJoinRequestPage } from './generated/zod.gen';
-import { buildPagedQueryOptions } from './pagedQuery';
-import type { PagedQueryOptions } from './pagedQuery';
+import { buildPagedQueryOptions } from './paging';
+import type { PagedQueryOptions } from './paging';
 
 export interface JoinRequestAnswer {
   did: string;
   decision: 'approve' | 'reject';
 }
 
-function getPath(convoId: string): string {
+function getGroupPath(convoId: string): string {
   return `/groups/${encodeURIComponent(convoId)}`;
 }
 
@@ -28,7 +28,7 @@ export function getMembersQueryOptions(
   memberCount: number,
 ): PagedQueryOptions<GroupMemberPage> {
   const queryKey = [...getConversationKey(convoId), 'members', memberCount];
-  const request = { path: `${getPath(convoId)}/members`, schema: zGroupMemberPage };
+  const request = { path: `${getGroupPath(convoId)}/members`, schema: zGroupMemberPage };
   return { ...buildPagedQueryOptions(api, queryKey, request), gcTime: 0 };
 }
 
@@ -41,7 +41,7 @@ export function renameGroup(
   convoId: string,
   body: GroupName,
 ): Promise<Conversation> {
-  return api.request({ method: 'PATCH', path: getPath(convoId), body, schema: zConversation });
+  return api.request({ method: 'PATCH', path: getGroupPath(convoId), body, schema: zConversation });
 }
 
 export function addMembers(
@@ -49,12 +49,12 @@ export function addMembers(
   convoId: string,
   body: NewMembers,
 ): Promise<Conversation> {
-  const path = `${getPath(convoId)}/members`;
+  const path = `${getGroupPath(convoId)}/members`;
   return api.request({ method: 'POST', path, body, schema: zConversation });
 }
 
 export function removeMember(api: ApiClient, convoId: string, did: string): Promise<Conversation> {
-  const path = `${getPath(convoId)}/members/${encodeURIComponent(did)}`;
+  const path = `${getGroupPath(convoId)}/members/${encodeURIComponent(did)}`;
   return api.request({ method: 'DELETE', path, schema: zConversation });
 }
 
@@ -64,7 +64,11 @@ export function setInviteLinkEnabled(
   isEnabled: boolean,
 ): Promise<Conversation> {
   const method = isEnabled ? 'POST' : 'DELETE';
-  return api.request({ method, path: `${getPath(convoId)}/invite-link`, schema: zConversation });
+  return api.request({
+    method,
+    path: `${getGroupPath(convoId)}/invite-link`,
+    schema: zConversation,
+  });
 }
 
 export function getJoinRequestsQueryOptions(
@@ -72,7 +76,7 @@ export function getJoinRequestsQueryOptions(
   convoId: string,
 ): PagedQueryOptions<JoinRequestPage> {
   const queryKey = [...getConversationKey(convoId), 'joinRequests'];
-  const request = { path: `${getPath(convoId)}/join-requests`, schema: zJoinRequestPage };
+  const request = { path: `${getGroupPath(convoId)}/join-requests`, schema: zJoinRequestPage };
   return { ...buildPagedQueryOptions(api, queryKey, request), gcTime: 0 };
 }
 
@@ -81,6 +85,6 @@ export function answerJoinRequest(
   convoId: string,
   { did, decision }: JoinRequestAnswer,
 ): Promise<Conversation> {
-  const path = `${getPath(convoId)}/join-requests/${encodeURIComponent(did)}/${decision}`;
+  const path = `${getGroupPath(convoId)}/join-requests/${encodeURIComponent(did)}/${decision}`;
   return api.request({ method: 'POST', path, schema: zConversation });
 }

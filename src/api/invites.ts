@@ -4,22 +4,30 @@ import type { ApiClient } from './client';
 import type { Invite } from './generated/types.gen';
 import { zInvite } from './generated/zod.gen';
 
-function getPath(code: string): string {
+function getInvitePath(code: string): string {
   return `/invites/${encodeURIComponent(code)}`;
 }
 
 export function getInviteQueryOptions(api: ApiClient, code: string): UseQueryOptions<Invite> {
   return {
     queryKey: ['invite', code],
-    queryFn: ({ signal }) => api.request({ path: getPath(code), schema: zInvite, signal }),
+    queryFn: ({ signal }) => api.request({ path: getInvitePath(code), schema: zInvite, signal }),
     gcTime: 0,
   };
 }
 
 export function joinGroup(api: ApiClient, code: string): Promise<Invite> {
-  return api.request({ method: 'PUT', path: `${getPath(code)}/join-request`, schema: zInvite });
+  return api.request({
+    method: 'PUT',
+    path: `${getInvitePath(code)}/join-request`,
+    schema: zInvite,
+  });
 }
 
 export function withdrawJoinRequest(api: ApiClient, code: string): Promise<Invite> {
-  return api.request({ method: 'DELETE', path: `${getPath(code)}/join-request`, schema: zInvite });
+  return api.request({
+    method: 'DELETE',
+    path: `${getInvitePath(code)}/join-request`,
+    schema: zInvite,
+  });
 }

@@ -1,5 +1,6 @@
 import type { LocalFile } from '@/services/convertImage';
 import type { Uploader, UploadOptions } from '@/services/uploader';
+import { waitForDuration } from '@/utils/waitForDuration';
 
 import { ApiError, isTransientError } from './ApiError';
 import type { ApiClient } from './client';
@@ -10,7 +11,7 @@ import { parseResponse } from './transport';
 
 const VIDEO_POLL_INTERVAL_MS = 1500;
 const MAX_VIDEO_POLL_COUNT = 400;
-/** One dropped poll must not cost the upload. */
+/** A transient failure of one poll must not fail the upload. */
 const MAX_FAILED_POLL_COUNT = 5;
 
 interface MediaUploadRequest extends UploadOptions {
@@ -64,7 +65,7 @@ export async function waitForVideoBlob(
       failedPollCount += 1;
       if (!isTransientError(error) || failedPollCount > MAX_FAILED_POLL_COUNT) throw error;
     }
-    await new Promise((resolve) => setTimeout(resolve, VIDEO_POLL_INTERVAL_MS));
+    await waitForDuration(VIDEO_POLL_INTERVAL_MS);
   }
   throw new ApiError('TIMEOUT', `The video job is unfinished after ${MAX_VIDEO_POLL_COUNT} polls`);
 }

@@ -5,8 +5,8 @@ import { z } from 'zod';
 import type { ApiClient } from './client';
 import type { NotificationFilter, NotificationPage } from './generated/types.gen';
 import { zNotificationPage, zUnreadNotificationCount } from './generated/zod.gen';
-import { buildPagedQueryOptions } from './pagedQuery';
-import type { PagedQueryOptions } from './pagedQuery';
+import { buildPagedQueryOptions } from './paging';
+import type { PagedQueryOptions } from './paging';
 import type { ApiRequest } from './transport';
 
 export const NOTIFICATION_LISTS_QUERY_KEY = ['notifications', 'list'];

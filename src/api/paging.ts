@@ -1,3 +1,8 @@
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
+
+import type { ApiClient } from './client';
+import type { ApiRequest } from './transport';
+
 interface CursorPage {
   cursor?: string;
 }
@@ -30,4 +35,26 @@ export function flattenPages<Item>(
     if (!itemsByKey.has(key)) itemsByKey.set(key, item);
   }
   return [...itemsByKey.values()];
+}
+
+export type PagedQueryOptions<Page> = UseInfiniteQueryOptions<
+  Page,
+  Error,
+  InfiniteData<Page>,
+  QueryKey,
+  string | undefined
+>;
+
+/** Builds the infinite query over an endpoint that takes `cursor` and answers `{items, cursor}`. */
+export function buildPagedQueryOptions<Page extends { cursor?: string }>(
+  api: ApiClient,
+  queryKey: QueryKey,
+  request: ApiRequest<Page>,
+): PagedQueryOptions<Page> {
+  return {
+    ...cursorPagingOptions,
+    queryKey,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.request({ ...request, query: { ...request.query, cursor }, signal }),
+  };
 }

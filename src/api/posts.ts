@@ -5,8 +5,8 @@ import { z } from 'zod';
 import type { ApiClient } from './client';
 import type { ActorPage, Engagement, Post, PostPage } from './generated/types.gen';
 import { zActorPage, zEngagement, zPost, zPostPage } from './generated/zod.gen';
-import { buildPagedQueryOptions } from './pagedQuery';
-import type { PagedQueryOptions } from './pagedQuery';
+import { buildPagedQueryOptions } from './paging';
+import type { PagedQueryOptions } from './paging';
 
 type EngagementType = 'like' | 'repost';
 

@@ -12,8 +12,8 @@ import type {
   ProfileUpdate,
 } from './generated/types.gen';
 import { zActorPage, zProfile, zProfileFeedPage } from './generated/zod.gen';
-import { buildPagedQueryOptions } from './pagedQuery';
-import type { PagedQueryOptions } from './pagedQuery';
+import { buildPagedQueryOptions } from './paging';
+import type { PagedQueryOptions } from './paging';
 
 function getProfilePath(actor: string): string {
   return `/profiles/${encodeURIComponent(actor)}`;

@@ -15,7 +15,7 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: (query) => query.state.status === 'error',
         retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
       },
-      // An offline mutation fails at once and rolls back, instead of waiting unseen.
+      // An offline mutation fails at once and rolls back, instead of pausing with no feedback.
       mutations: { networkMode: 'always' },
     },
   });

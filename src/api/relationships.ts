@@ -6,8 +6,8 @@ import type {
   RestrictionType,
 } from './generated/types.gen';
 import { zActorPage, zRelationship } from './generated/zod.gen';
-import { buildPagedQueryOptions } from './pagedQuery';
-import type { PagedQueryOptions } from './pagedQuery';
+import { buildPagedQueryOptions } from './paging';
+import type { PagedQueryOptions } from './paging';
 
 export interface RelationshipChange {
   type: RelationshipType;

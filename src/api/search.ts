@@ -8,8 +8,8 @@ import type {
   SearchPostsData,
 } from './generated/types.gen';
 import { zActorPage, zHashtagSuggestions, zPostPage } from './generated/zod.gen';
-import { buildPagedQueryOptions } from './pagedQuery';
-import type { PagedQueryOptions } from './pagedQuery';
+import { buildPagedQueryOptions } from './paging';
+import type { PagedQueryOptions } from './paging';
 
 export const MAX_SEARCH_QUERY_LENGTH = 500;
 

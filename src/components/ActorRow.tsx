@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Actor } from '@/api/generated/types.gen';
 
+import { ActorName } from './ActorName';
 import { Avatar } from './Avatar';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -24,12 +25,7 @@ export function ActorRow({ actor, onPress, trailing }: ActorRowProps): ReactNode
       >
         <Avatar uri={actor.avatarUrl} size={48} />
         <View className="flex-1 items-start justify-center">
-          <Text weight="extrabold" numberOfLines={1}>
-            {actor.displayName}
-          </Text>
-          <Text variant="small" tone="muted" numberOfLines={1}>
-            @{actor.handle}
-          </Text>
+          <ActorName actor={actor} />
           {actor.description ? (
             <Text variant="small" numberOfLines={2} className="mt-0.5">
               {actor.description}

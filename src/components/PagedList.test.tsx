@@ -51,9 +51,16 @@ it('stops at a repeated cursor', async () => {
   expect(fetchPage).toHaveBeenCalledTimes(2);
 });
 
-it('offers to try again without showing the technical message', async () => {
+it('offers to try again after a failure', async () => {
   await renderWordList(jest.fn().mockRejectedValue(new Error('ECONNRESET')));
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+it('does not show the technical message of a failure', async () => {
+  await renderWordList(jest.fn().mockRejectedValue(new Error('ECONNRESET')));
+
+  await screen.findByRole('button', { name: 'Try again' });
+
   expect(screen.queryByText(/ECONNRESET/)).toBeNull();
 });

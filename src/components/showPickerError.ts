@@ -2,14 +2,11 @@ import { openSettings } from 'expo-linking';
 
 import { CameraPermissionError } from '@/services/mediaPicker';
 
-import { showToast } from './toast';
+import { showFailureToast, showToast } from './toast';
 
 export function showPickerError(error: unknown): void {
   if (!(error instanceof CameraPermissionError)) {
-    showToast({
-      icon: 'alert-circle-outline',
-      message: "Couldn't open that file. Try another one.",
-    });
+    showFailureToast("Couldn't open that file. Try another one.");
     return;
   }
   showToast({

@@ -24,6 +24,12 @@ export function showToast(content: ToastContent): void {
   });
 }
 
+/** For a failure that has its own `message`. */
+export function showFailureToast(message: string): void {
+  showToast({ icon: 'alert-circle-outline', message });
+}
+
+/** For a thrown `error`, whose code selects the message. */
 export function showErrorToast(error: unknown): void {
   const icon = hasErrorCode(error, 'OFFLINE') ? 'cloud-offline-outline' : 'alert-circle-outline';
   showToast({ icon, message: getErrorMessage(error) });

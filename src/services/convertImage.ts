@@ -15,7 +15,7 @@ export type LocalImage = LocalFile & ImageSize;
 
 /** The largest size that the backend stores. */
 const MAX_SIDE_PX = 2000;
-const QUALITY = 0.92;
+const COMPRESSION_QUALITY = 0.92;
 /** These keep their format, because JPEG has no transparency. */
 const FORMATS_BY_MIME: Record<string, SaveFormat> = {
   'image/png': SaveFormat.PNG,
@@ -48,7 +48,10 @@ export async function convertImage(file: LocalFile, aspectRatio?: number): Promi
 
   const converted = await context.renderAsync();
   const format = FORMATS_BY_MIME[file.mime] ?? SaveFormat.JPEG;
-  const { uri, width, height } = await converted.saveAsync({ format, compress: QUALITY });
+  const { uri, width, height } = await converted.saveAsync({
+    format,
+    compress: COMPRESSION_QUALITY,
+  });
   // A decoded 48-megapixel photo holds 190 MB, too much to leave to the garbage collector.
   [context, original, converted].forEach((nativeObject) => nativeObject.release());
   return { uri, width, height, mime: `image/${format}` };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Builds the schema of a stored list in which a corrupt entry costs only that entry. */
+/** Builds the schema of a stored list that drops its corrupt entries and keeps the others. */
 export function buildLenientListSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
   return z
     .array(z.unknown())

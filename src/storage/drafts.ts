@@ -15,13 +15,13 @@ function createDraftStore(did: string, name: string): DraftStore {
   });
 }
 
-function putFirst(store: DraftStore, draft: Draft): void {
+function prependDraft(store: DraftStore, draft: Draft): void {
   store.setState(({ drafts }) => ({
     drafts: [draft, ...drafts.filter(({ id }) => id !== draft.id)],
   }));
 }
 
-function removeMatches(store: DraftStore, isMatch: (draft: Draft) => boolean): void {
+function removeMatchingDrafts(store: DraftStore, isMatch: (draft: Draft) => boolean): void {
   const { drafts } = store.getState();
   if (drafts.some(isMatch)) store.setState({ drafts: drafts.filter((draft) => !isMatch(draft)) });
 }
@@ -29,15 +29,16 @@ function removeMatches(store: DraftStore, isMatch: (draft: Draft) => boolean): v
 /** The unsaved edits of open Composers. They have a key of their own, so a keystroke writes little. */
 const getWorkingCopyStore = memoizeByAccount((did) => createDraftStore(did, 'draftWorkingCopies'));
 
-/** The working copies that a killed app left behind, newest first. Read before any new edit. */
+/** The working copies of a process that was killed, newest first. Read before any new edit. */
 const getOrphanedCopies = memoizeByAccount((did) => [...listWorkingCopies(did)]);
 
 async function commitDraft(store: DraftStore, draft: Draft): Promise<boolean> {
   const workingCopyStore = getWorkingCopyStore(draft.accountDid);
   const supersededCopy = workingCopyStore.getState().drafts.find(({ id }) => id === draft.id);
-  putFirst(store, draft);
+  prependDraft(store, draft);
   const isSaved = await store.waitUntilSaved();
-  if (isSaved) removeMatches(workingCopyStore, (workingCopy) => workingCopy === supersededCopy);
+  if (isSaved)
+    removeMatchingDrafts(workingCopyStore, (workingCopy) => workingCopy === supersededCopy);
   return isSaved;
 }
 
@@ -88,16 +89,16 @@ export function restoreDraft(draft: Draft, index: number): void {
 }
 
 export function deleteDraft(draft: Draft): void {
-  removeMatches(getDraftsStore(draft.accountDid), ({ id }) => id === draft.id);
+  removeMatchingDrafts(getDraftsStore(draft.accountDid), ({ id }) => id === draft.id);
   deleteWorkingCopy(draft);
 }
 
 export function saveWorkingCopy(draft: Draft): void {
   // Recovery runs when this store is created, and must not mistake `draft` for an orphaned copy.
   getDraftsStore(draft.accountDid);
-  putFirst(getWorkingCopyStore(draft.accountDid), draft);
+  prependDraft(getWorkingCopyStore(draft.accountDid), draft);
 }
 
 export function deleteWorkingCopy(draft: Draft): void {
-  removeMatches(getWorkingCopyStore(draft.accountDid), ({ id }) => id === draft.id);
+  removeMatchingDrafts(getWorkingCopyStore(draft.accountDid), ({ id }) => id === draft.id);
 }

@@ -1,9 +1,21 @@
-import type { Actor, FeedItem, FeedPage, Post } from '@/api/generated/types.gen';
+import type { Actor, FeedItem, FeedPage, Post, Relationship } from '@/api/generated/types.gen';
 
 const FEED_TOP_TIME_MS = Date.parse('2027-01-02T12:00:00Z');
 
 export function buildActor(overrides: Partial<Actor> = {}): Actor {
   return { did: 'did:plc:author', handle: 'ash.test', displayName: 'Ash Lindqvist', ...overrides };
+}
+
+export function buildRelationship(overrides: Partial<Relationship> = {}): Relationship {
+  return {
+    isFollowing: false,
+    isFollowedBy: false,
+    isMuted: false,
+    areRepostsMuted: false,
+    isBlocking: false,
+    isBlockedBy: false,
+    ...overrides,
+  };
 }
 
 export function buildPost(overrides: Partial<Post> = {}): Post {

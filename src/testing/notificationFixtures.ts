@@ -1,17 +1,8 @@
 import type { Notification } from '@/api/generated/types.gen';
 
-import { buildActor, buildPost } from './fixtures';
+import { buildActor, buildPost, buildRelationship } from './fixtures';
 
 const NEWEST_TIME_MS = Date.parse('2027-01-02T12:00:00Z');
-
-const RELATIONSHIP = {
-  isFollowing: false,
-  isFollowedBy: true,
-  isMuted: false,
-  areRepostsMuted: false,
-  isBlocking: false,
-  isBlockedBy: false,
-};
 
 /** A read like of `buildPost()` by person `index`, `index` minutes older than the newest. */
 export function buildNotification(
@@ -22,7 +13,7 @@ export function buildNotification(
   return {
     uri: `at://${actor.did}/app.bsky.feed.like/${index}`,
     reason: 'like',
-    author: { ...actor, description: '', relationship: RELATIONSHIP },
+    author: { ...actor, description: '', relationship: buildRelationship({ isFollowedBy: true }) },
     subjectUri: buildPost().uri,
     isRead: true,
     indexedAt: new Date(NEWEST_TIME_MS - index * 60_000).toISOString(),

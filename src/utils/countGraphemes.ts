@@ -4,8 +4,3 @@ import { countGraphemes as countGraphemeClusters } from 'unicode-segmenter/graph
 export function countGraphemes(text: string): number {
   return countGraphemeClusters(text);
 }
-
-/** The network also limits each text to 10 UTF-8 bytes per allowed grapheme. */
-export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}

@@ -1,7 +1,6 @@
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
-const WEEK_DAYS = 7;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
+
+const DAYS_PER_WEEK = 7;
 
 function formatDate(timestamp: string, nowMs: number): string {
   const date = new Date(timestamp);
@@ -19,7 +18,7 @@ export function formatAge(timestamp: string, nowMs: number): string {
   if (ageMs < MINUTE_MS) return 'now';
   if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)}m`;
   if (ageMs < DAY_MS) return `${Math.floor(ageMs / HOUR_MS)}h`;
-  if (ageMs < WEEK_DAYS * DAY_MS) return `${Math.floor(ageMs / DAY_MS)}d`;
+  if (ageMs < DAYS_PER_WEEK * DAY_MS) return `${Math.floor(ageMs / DAY_MS)}d`;
   return formatDate(timestamp, nowMs);
 }
 
@@ -37,7 +36,7 @@ export function formatDay(timestamp: string, nowMs: number): string {
   const dayCount = countCalendarDaysSince(timestamp, nowMs);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  if (dayCount >= WEEK_DAYS) return formatDate(timestamp, nowMs);
+  if (dayCount >= DAYS_PER_WEEK) return formatDate(timestamp, nowMs);
   return new Date(timestamp).toLocaleDateString(undefined, { weekday: 'long' });
 }
 

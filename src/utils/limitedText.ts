@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { countGraphemes, countUtf8Bytes } from './countGraphemes';
+import { countGraphemes } from './countGraphemes';
+import { countUtf8Bytes } from './countUtf8Bytes';
 import { formatCount } from './formatCount';
 
 const MAX_BYTES_PER_GRAPHEME = 10;

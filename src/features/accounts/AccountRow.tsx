@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { getUnreadNotificationCountQueryOptions } from '@/api/notifications';
 import type { Account } from '@/auth/accounts';
 import { getAccountScope } from '@/auth/AccountScope';
+import { ActorName } from '@/components/ActorName';
 import { Avatar } from '@/components/Avatar';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
@@ -62,12 +63,7 @@ export function AccountRow({ account, onPress }: AccountRowProps): ReactNode {
     >
       <Avatar uri={account.avatarUrl} size={48} />
       <View className="flex-1 items-start">
-        <Text weight="extrabold" numberOfLines={1}>
-          {account.displayName}
-        </Text>
-        <Text variant="small" tone="muted" numberOfLines={1}>
-          @{account.handle}
-        </Text>
+        <ActorName actor={account} />
         {!isBadgeInline && revokedBadge}
       </View>
       {isBadgeInline && revokedBadge}

@@ -45,7 +45,7 @@ export function ComposerToolbar(): ReactNode {
   const pickMedia = usePickMedia();
   const hasMedia = useEditorState((state) => Boolean(selectPost(state)?.media.length));
   const hasLinkCard = useEditorState((state) => Boolean(selectPost(state)?.linkCardUrl));
-  const canWarn = useEditorState((state) => canHaveContentWarning(selectPost(state)));
+  const isWarningAllowed = useEditorState((state) => canHaveContentWarning(selectPost(state)));
 
   function openCamera(): void {
     showActionSheet({
@@ -103,7 +103,7 @@ export function ComposerToolbar(): ReactNode {
         label="Add another post"
         onPress={() => addPostAfterActive(editor)}
       />
-      {canWarn && (
+      {isWarningAllowed && (
         <IconButton
           {...TOOL_PROPS}
           icon="warning-outline"

@@ -37,16 +37,18 @@ export function PostEditor({ postId, postNumber, postCount }: PostEditorProps): 
   const quoteUri = useEditorState((state) => selectPost(state, postId)?.quoteUri);
   const linkCardUrl = useEditorState((state) => selectPost(state, postId)?.linkCardUrl);
   const warnings = useEditorState((state) => selectPost(state, postId)?.contentWarnings) ?? [];
-  const canWarn = useEditorState((state) => canHaveContentWarning(selectPost(state, postId)));
+  const isWarningAllowed = useEditorState((state) =>
+    canHaveContentWarning(selectPost(state, postId)),
+  );
   const isThread = postCount > 1;
-  const position = `Post ${postNumber} of ${postCount}`;
+  const positionLabel = `Post ${postNumber} of ${postCount}`;
 
   return (
     <View className="gap-3">
       {isThread && (
         <View className="-mb-3 -mr-2.5 flex-row items-center justify-between">
           <Text variant="caption" weight="extrabold" tone="muted">
-            {position}
+            {positionLabel}
           </Text>
           <IconButton
             icon="close"
@@ -58,7 +60,7 @@ export function PostEditor({ postId, postNumber, postCount }: PostEditorProps): 
       )}
       <PostTextInput
         postId={postId}
-        label={isThread ? position : 'Post text'}
+        label={isThread ? positionLabel : 'Post text'}
         placeholder={getPlaceholder(postNumber, isReply, Boolean(quoteUri))}
       />
       <MediaTiles postId={postId} />
@@ -78,7 +80,7 @@ export function PostEditor({ postId, postNumber, postCount }: PostEditorProps): 
           <TargetPost uri={quoteUri} relation="quote" />
         </RemovableEmbed>
       ) : null}
-      {canWarn && warnings.length > 0 && (
+      {isWarningAllowed && warnings.length > 0 && (
         <OptionChip
           icon="warning-outline"
           label={`Warning: ${describeContentWarnings(warnings)}`}

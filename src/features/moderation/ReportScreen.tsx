@@ -23,7 +23,7 @@ import { showToast } from '@/components/toast';
 import { useFormExit } from '@/hooks/useFormExit';
 import { buildLimitedTextSchema } from '@/utils/limitedText';
 
-const MAX_DETAILS_GRAPHEME_COUNT = 2000;
+const MAX_DETAILS_GRAPHEMES = 2000;
 
 const TITLES: Record<ReportSubject['type'], string> = {
   post: 'Report post',
@@ -46,7 +46,7 @@ const REASON_TEXTS: Record<ReportReason, { label: string; description: string }>
 
 const formSchema = z.object({
   reason: zReportReason,
-  details: buildLimitedTextSchema(MAX_DETAILS_GRAPHEME_COUNT),
+  details: buildLimitedTextSchema(MAX_DETAILS_GRAPHEMES),
 });
 
 export function ReportScreen({ subject }: { subject: ReportSubject }): ReactNode {

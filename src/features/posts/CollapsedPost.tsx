@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 
-import { describeModeration } from './describeModeration';
+import { describeHiddenPost } from './describeModeration';
 import { revealPost } from './state/viewState';
 
 interface CollapsedPostProps {
@@ -25,7 +25,7 @@ export function CollapsedPost({ post, moderation, className = '' }: CollapsedPos
     >
       <Icon name="eye-off-outline" size={19} tone="muted" />
       <Text variant="small" weight="bold" tone="muted" className="flex-1">
-        Hidden: {describeModeration(moderation)}
+        {describeHiddenPost(moderation)}
       </Text>
       <Text variant="small" weight="extrabold" tone="accent">
         Show

@@ -8,7 +8,7 @@ import { PlayingPostsContext, useVideoVisibility } from './embeds/videoVisibilit
 import { PostListSkeleton } from './PostListSkeleton';
 import { useDeletedPostUris } from './state/deletedPosts';
 
-const ESTIMATED_ROW_HEIGHT_PX = 240;
+const ESTIMATED_ROW_HEIGHT_PT = 240;
 
 type PagedPostListProps<Item> = Omit<PagedListProps<Item>, 'skeleton'> & {
   getPost: (item: Item) => Post | undefined;
@@ -40,7 +40,7 @@ export function PagedPostList<Item>({
       <PagedList
         items={remainingItems}
         skeleton={skeleton ?? <PostListSkeleton />}
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT_PT}
         getItemType={(item) => getPost(item)?.embedType ?? 'placeholder'}
         {...viewabilityProps}
         {...listProps}

@@ -167,7 +167,7 @@ describe('a like', () => {
 });
 
 describe('translation', () => {
-  async function translateWith(translateText) {
+  async function requestTranslation(translateText) {
     await renderCards([buildPost({ text: 'Bom dia', langs: ['pt-BR'] })], {
       services: { translator: { translateText } },
     });
@@ -186,14 +186,14 @@ describe('translation', () => {
     [/This device can't translate/, async () => null],
     [/Couldn't translate/, () => Promise.reject(new Error('Model download failed'))],
   ])('reports %s', async (expectedLabel, translateText) => {
-    await translateWith(translateText);
+    await requestTranslation(translateText);
 
     expect(getCards()[0]).toHaveAccessibleName(expectedLabel);
   });
 
   it('stays hidden if the result arrives after Hide', async () => {
     let resolveTranslation;
-    await translateWith(() => new Promise((resolve) => (resolveTranslation = resolve)));
+    await requestTranslation(() => new Promise((resolve) => (resolveTranslation = resolve)));
     performAction('Hide translation');
 
     await act(async () => resolveTranslation({ text: 'Hello' }));

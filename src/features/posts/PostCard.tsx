@@ -6,7 +6,7 @@ import { Pressable } from '@/components/Pressable';
 import { useServerTime } from '@/hooks/useServerTime';
 import { formatAge } from '@/utils/formatTime';
 
-import { buildCustomActions } from './accessibility/buildCustomActions';
+import { buildCustomActionProps, buildCustomActions } from './accessibility/buildCustomActions';
 import { describePost, joinPhrases } from './accessibility/describePost';
 import { openThread } from './actions/openThread';
 import { usePostContext } from './actions/usePostContext';
@@ -15,7 +15,7 @@ import { IndentedLayout } from './IndentedLayout';
 import { PostActionBar } from './PostActionBar';
 import { PostBody } from './PostBody';
 import { PostHeader } from './PostHeader';
-import { PinnedMark, RepostMark } from './PostMarks';
+import { PinnedIndicator, RepostIndicator } from './PostIndicators';
 import { PostStats } from './PostStats';
 import { isIndented } from './postVariant';
 import type { PostVariant } from './postVariant';
@@ -81,8 +81,7 @@ export function PostCard({
     <Pressable
       role="article"
       aria-label={label}
-      accessibilityActions={Object.keys(actions).map((name) => ({ name, label: name }))}
-      onAccessibilityAction={(event) => actions[event.nativeEvent.actionName]?.()}
+      {...buildCustomActionProps(actions)}
       // Without it, VoiceOver's double tap presses whatever is at the centre of the card.
       onAccessibilityTap={() => handlePress?.()}
       feedback={isFocused ? 'none' : 'highlight'}
@@ -95,8 +94,8 @@ export function PostCard({
         importantForAccessibility="no-hide-descendants"
         className="px-4 pb-1 pt-2.5"
       >
-        {reposter && <RepostMark reposter={reposter} />}
-        {isPinned && <PinnedMark />}
+        {reposter && <RepostIndicator reposter={reposter} />}
+        {isPinned && <PinnedIndicator />}
         {isIndented(variant) ? (
           <IndentedLayout author={post.author} avatar={avatar} hasConnector={variant === 'parent'}>
             {content}

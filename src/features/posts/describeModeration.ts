@@ -10,3 +10,8 @@ const REASON_TEXTS: Record<PostModeration['reason'], string> = {
 export function describeModeration({ labelName, reason }: PostModeration): string {
   return labelName ?? REASON_TEXTS[reason];
 }
+
+/** "Hidden: muted word". */
+export function describeHiddenPost(moderation: PostModeration): string {
+  return `Hidden: ${describeModeration(moderation)}`;
+}

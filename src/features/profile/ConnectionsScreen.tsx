@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { ActorList } from '@/features/posts/people/ActorList';
 
-const TEXTS = {
+const CONNECTION_TEXTS = {
   followers: {
     title: 'Followers',
     empty: { title: 'No followers yet', message: 'People who follow this account appear here.' },
@@ -22,7 +22,7 @@ const TEXTS = {
 
 export function ConnectionsScreen({ did, type }: { did: string; type: ConnectionType }): ReactNode {
   const query = useInfiniteQuery(getConnectionsQueryOptions(useAccountScope().api, did, type));
-  const { title, empty } = TEXTS[type];
+  const { title, empty } = CONNECTION_TEXTS[type];
 
   return (
     <Screen header={<StackHeader title={title} />}>

@@ -13,7 +13,7 @@ import { showErrorToast } from '@/components/toast';
 export function UnavailableBookmarkRow({ bookmark }: { bookmark: Bookmark }): ReactNode {
   const { postUri, isDeleted } = bookmark;
   const { api, queryClient } = useAccountScope();
-  const removal = useMutation({
+  const removeMutation = useMutation({
     mutationFn: () => deleteBookmark(api, postUri),
     onSuccess: () => removeCachedBookmark(queryClient, postUri),
     onError: showErrorToast,
@@ -29,8 +29,8 @@ export function UnavailableBookmarkRow({ bookmark }: { bookmark: Bookmark }): Re
         label="Remove"
         variant="link"
         size="inline"
-        isLoading={removal.isPending}
-        onPress={() => removal.mutate()}
+        isLoading={removeMutation.isPending}
+        onPress={() => removeMutation.mutate()}
       />
     </View>
   );

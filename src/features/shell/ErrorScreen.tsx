@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { useServices } from '@/services/DeviceServices';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
-/** Replaces the whole app after a render error, so it brings its own theme. */
+/** Replaces the whole app after a render error, so it has its own `ThemeProvider`. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { crashReporter } = useServices();
   useEffect(() => crashReporter.reportError(error), [crashReporter, error]);

@@ -1,6 +1,6 @@
 import type { ThreadRow } from './threadRows';
 
-/** Where the eye rests, as a fraction of the viewport's height. */
+/** The reading line's default offset, as a fraction of the viewport's height. */
 const READING_LINE_FRACTION = 0.35;
 
 export interface ThreadGeometry {
@@ -16,16 +16,16 @@ export interface ThreadGeometry {
 
 /**
  * The line starts at the top of the viewport and ends at its bottom, so that it passes every reply.
- * Between the first and the last half screen of scrolling it rests at `READING_LINE_FRACTION`.
+ * Between the first and the last half screen of scrolling it stays at `READING_LINE_FRACTION`.
  */
 function getReadingLine(list: ThreadGeometry): number {
   const focusedIndex = list.data.findIndex((row) => row.type === 'focused');
-  const scrolledPx = list.scroll - list.positionAtIndex(focusedIndex);
-  if (scrolledPx <= 0) return list.scroll;
+  const scrolledPt = list.scroll - list.positionAtIndex(focusedIndex);
+  if (scrolledPt <= 0) return list.scroll;
 
-  const rampPx = Math.min(list.scrollLength / 2, scrolledPx + list.distanceFromEnd);
-  const startProgress = Math.min(1, scrolledPx / rampPx);
-  const endProgress = Math.max(0, 1 - list.distanceFromEnd / rampPx);
+  const transitionPt = Math.min(list.scrollLength / 2, scrolledPt + list.distanceFromEnd);
+  const startProgress = Math.min(1, scrolledPt / transitionPt);
+  const endProgress = Math.max(0, 1 - list.distanceFromEnd / transitionPt);
   const fraction =
     READING_LINE_FRACTION * startProgress + (1 - READING_LINE_FRACTION) * endProgress;
   return list.scroll + list.scrollLength * fraction;
@@ -39,8 +39,9 @@ export function findReadingKey(list: ThreadGeometry, selectedKey?: string): stri
   const visibleRows = list.data.slice(list.start, list.end + 1);
   if (visibleRows.some((row) => row.key === selectedKey)) return selectedKey;
 
-  const linePx = getReadingLine(list);
+  const lineOffsetPt = getReadingLine(list);
   return visibleRows.findLast(
-    (row, index) => row.type === 'reply' && list.positionAtIndex(list.start + index) <= linePx,
+    (row, index) =>
+      row.type === 'reply' && list.positionAtIndex(list.start + index) <= lineOffsetPt,
   )?.key;
 }

@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { RefObject } from 'react';
 
-import { convertToServerTime } from '@/api/serverClock';
+import { getServerTime } from '@/api/serverClock';
 import { useAccountScope } from '@/auth/AccountScope';
 
 import { getRowPost } from './threadRows';
@@ -16,9 +16,10 @@ export function useScrollToNewReply(
   highlight: ReplyHighlight,
 ): void {
   const { did } = useAccountScope();
-  const [openedAt] = useState(() => new Date(convertToServerTime(Date.now())).toISOString());
+  const [openedAt] = useState(() => new Date(getServerTime()).toISOString());
   const newReplyUri = rows
-    .flatMap((row) => (row.type === 'reply' && getRowPost(row)) || [])
+    .filter((row) => row.type === 'reply')
+    .flatMap((row) => getRowPost(row) ?? [])
     .filter(({ author, createdAt }) => author.did === did && createdAt > openedAt)
     .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
     .at(-1)?.uri;

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PostImage } from '@/api/generated/types.gen';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { showFailureToast } from '@/components/toast';
 import { useServices } from '@/services/DeviceServices';
 
 import { ViewerHeader } from './ViewerHeader';
@@ -45,10 +45,9 @@ function ImagePager({ images, index, onSelect }: ImageControlsProps): ReactNode 
 
 function ShareImageButton({ image }: { image: PostImage }): ReactNode {
   const { share } = useServices();
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: () => share.shareImage(image.fullsizeUrl),
-    onError: () =>
-      showToast({ icon: 'alert-circle-outline', message: "Couldn't download the image to share." }),
+    onError: () => showFailureToast("Couldn't download the image to share."),
   });
 
   return (
@@ -56,8 +55,8 @@ function ShareImageButton({ image }: { image: PostImage }): ReactNode {
       icon="share-outline"
       label="Share image"
       variant="onMedia"
-      disabled={sharing.isPending}
-      onPress={() => sharing.mutate()}
+      disabled={shareMutation.isPending}
+      onPress={() => shareMutation.mutate()}
     />
   );
 }

@@ -13,7 +13,7 @@ import { VideoViewer } from './VideoViewer';
 export function MediaViewerScreen(): ReactNode {
   const { content } = useStore(mediaViewerStore);
 
-  // A deep link to this route brings no content.
+  // A deep link to this route sets no `content`.
   useEffect(() => {
     if (!content) navigateBack();
   }, [content]);

@@ -53,7 +53,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
     if (!isSwiped) openDraft(draft.id);
   }
 
-  function showOptions(): void {
+  function showDraftMenu(): void {
     showActionSheet({
       title,
       actions: [
@@ -80,7 +80,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactNode {
         accessibilityActions={[{ name: 'delete', label: 'Delete draft' }]}
         onAccessibilityAction={handleDelete}
         onPress={handlePress}
-        onLongPress={showOptions}
+        onLongPress={showDraftMenu}
         className="flex-row items-center gap-3 border-b border-border bg-background px-4 py-3.5"
       >
         <View className="flex-1 gap-0.5">

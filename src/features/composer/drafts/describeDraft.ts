@@ -5,7 +5,7 @@ import { formatTimeOrDay } from '@/utils/formatTime';
 import { hasContent } from '../editor/draftModel';
 import { MEDIA_KIND_NAMES } from '../media/mediaRules';
 
-const JUST_NOW_MS = 60_000;
+const MAX_JUST_NOW_AGE_MS = 60_000;
 
 export function getDraftTitle({ posts }: Draft): string {
   const texts = [
@@ -22,7 +22,9 @@ export function listDraftDetails(draft: Draft, nowMs: number): string[] {
   const kinds = posts.flatMap(({ media }) => media.map(({ kind }) => kind));
 
   const details = [
-    nowMs - Date.parse(updatedAt) < JUST_NOW_MS ? 'just now' : formatTimeOrDay(updatedAt, nowMs),
+    nowMs - Date.parse(updatedAt) < MAX_JUST_NOW_AGE_MS
+      ? 'just now'
+      : formatTimeOrDay(updatedAt, nowMs),
   ];
   if (replyToUri) details.push(replyToHandle ? `Reply to @${replyToHandle}` : 'Reply');
   if (posts.length > 1) details.push(`Thread of ${posts.length} posts`);

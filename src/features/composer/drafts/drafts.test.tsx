@@ -38,7 +38,7 @@ async function openComposer(draftId) {
   await screen.findByText('Anyone can reply');
 }
 
-async function closeWith(buttonName) {
+async function closeComposer(buttonName) {
   await pressButton(buttonName);
   await waitFor(() => expect(router.back).toHaveBeenCalled());
   await screen.unmountAsync();
@@ -56,7 +56,7 @@ it('keeps line breaks, a copy of the image and its alt text across a restart', a
   await enterText('A ridge', 'Description');
   await pressButton('Done');
 
-  await closeWith('Save draft');
+  await closeComposer('Save draft');
   await restartApp();
 
   const [fileName] = await services.draftFiles.listFileNames();
@@ -88,7 +88,7 @@ it('reports a recovered draft only once', async () => {
   expect(listDrafts(did)).toEqual([draft]);
 });
 
-it('saves the text when the screen is removed without a question', async () => {
+it('saves the text when the screen is removed without a confirmation', async () => {
   await openComposer();
   await enterText('Interrupted');
 
@@ -105,7 +105,7 @@ it('keeps the saved version, and no new file, when changes are discarded', async
   await pressButton('Add images');
 
   await pressButton('Close');
-  await closeWith('Discard changes');
+  await closeComposer('Discard changes');
   await restartApp();
 
   expect(listDraftTexts()).toEqual(['Saved']);
@@ -119,7 +119,7 @@ it('offers to delete a saved draft that has been emptied', async () => {
   await enterText('');
 
   await pressButton('Close');
-  await closeWith('Delete draft');
+  await closeComposer('Delete draft');
 
   expect(listDraftTexts()).toEqual([]);
 });
@@ -159,7 +159,7 @@ describe('a draft deleted by its accessibility action', () => {
     await openComposer();
     await enterText('Older');
     await pressButton('Add images');
-    await closeWith('Save draft');
+    await closeComposer('Save draft');
     await saveDraft(createDraft(did, { text: 'Newer' }));
     jest.useFakeTimers();
     renderWithAccount(<DraftRow draft={listDrafts(did)[1]} />, services);

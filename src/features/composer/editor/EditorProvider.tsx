@@ -27,7 +27,7 @@ export function EditorProvider({ editor, children }: EditorProviderProps): React
   useEffect(() => {
     const releaseFiles = retainDraftFiles(editor.getState().draft.id);
     return () => {
-      // A link, an account switch or an ended session removes the screen without a question.
+      // A link, an account switch or an ended session removes the screen without a confirmation.
       if (selectHasUnsavedChanges(editor.getState())) void saveWithToast(editor);
       releaseFiles();
       void deleteUnusedDraftFiles(draftFiles);

@@ -2,11 +2,10 @@ import { Keyboard } from 'react-native';
 
 import { getAccounts } from '@/auth/accounts';
 import { confirmAction, showDialog } from '@/components/dialog';
-import { showToast } from '@/components/toast';
+import { showFailureToast, showToast } from '@/components/toast';
 import { deleteDraft, listDrafts } from '@/storage/drafts';
 
 import { MAX_THREAD_POST_COUNT } from '../limits';
-import { showRefusalToast } from '../showRefusalToast';
 import { createDraftPost, hasContent } from './draftModel';
 import {
   closeEditor,
@@ -31,7 +30,7 @@ export function openPanel(
 export function addPostAfterActive(editor: Editor): void {
   const { draft, activePostId } = editor.getState();
   if (draft.posts.length >= MAX_THREAD_POST_COUNT) {
-    showRefusalToast(`A thread can have up to ${MAX_THREAD_POST_COUNT} posts.`);
+    showFailureToast(`A thread can have up to ${MAX_THREAD_POST_COUNT} posts.`);
     return;
   }
   const newPost = createDraftPost();

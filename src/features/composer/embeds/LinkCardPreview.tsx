@@ -5,7 +5,7 @@ import { getLinkCardQueryOptions } from '@/api/publishing';
 import { useAccountScope } from '@/auth/AccountScope';
 import { LinkCard } from '@/features/posts/embeds/LinkCard';
 
-import { EmbedSkeleton } from './RemovableEmbed';
+import { EmbedSkeleton } from './EmbedSkeleton';
 
 /** Shows the address alone while the preview cannot be fetched. */
 export function LinkCardPreview({ url }: { url: string }): ReactNode {

@@ -11,7 +11,7 @@ import { InlineError } from '@/components/InlineError';
 import { Text } from '@/components/Text';
 import { QuoteCard } from '@/features/posts/embeds/QuoteCard';
 
-import { EmbedSkeleton } from './RemovableEmbed';
+import { EmbedSkeleton } from './EmbedSkeleton';
 
 const RELATION_LABELS = { reply: 'Replying to', quote: 'Quoting' };
 
@@ -22,9 +22,9 @@ interface TargetPostProps {
 
 function findRestriction(post: Post, relation: TargetPostProps['relation']): ApiError | undefined {
   if (relation === 'reply' && post.isReplyDisabled)
-    return new ApiError('REPLY_DISABLED', 'The post forbids replies');
+    return new ApiError('REPLY_DISABLED', 'post.isReplyDisabled is true');
   if (relation === 'quote' && post.isQuoteDisabled)
-    return new ApiError('QUOTE_DISABLED', 'The post forbids quotes');
+    return new ApiError('QUOTE_DISABLED', 'post.isQuoteDisabled is true');
   return undefined;
 }
 

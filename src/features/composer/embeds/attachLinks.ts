@@ -23,7 +23,7 @@ async function attachQuote(
   const options = getPostQueryOptions(scope.api, quoteUri);
   const quotedPost = await scope.queryClient.fetchQuery({ ...options, networkMode: 'always' });
   if (quotedPost.isQuoteDisabled)
-    throw new ApiError('QUOTE_DISABLED', 'The linked post forbids quotes');
+    throw new ApiError('QUOTE_DISABLED', 'quotedPost.isQuoteDisabled is true');
 
   const post = selectPost(editor.getState(), postId);
   if (!post || post.quoteUri) return;

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import type { MediaAttachment } from '@/storage/draftsSchema';
 
 import { AttachmentPreview } from './AttachmentPreview';
-import { findCountRefusal, MEDIA_KIND_NAMES } from './mediaRules';
+import { findMediaLimitMessage, MEDIA_KIND_NAMES } from './mediaRules';
 import { usePickMedia } from './usePickMedia';
 import { openPanel } from '../editor/editorActions';
 import { useEditor, useEditorState } from '../editor/EditorProvider';
@@ -85,7 +85,7 @@ export function MediaTiles({ postId }: { postId: string }): ReactNode {
           }
         />
       ))}
-      {!findCountRefusal(media, 'image') && (
+      {!findMediaLimitMessage(media, 'image') && (
         <Pressable
           aria-label={`Add up to ${remainingCount} more`}
           onPress={() => pickMedia('library', 'image', postId)}

@@ -1,5 +1,5 @@
 import { ApiError } from '@/api/ApiError';
-import { showErrorToast } from '@/components/toast';
+import { showErrorToast, showFailureToast } from '@/components/toast';
 import type { LocalFile } from '@/services/convertImage';
 import type { DeviceServices } from '@/services/DeviceServices';
 import type { PickedFile } from '@/services/mediaPicker';
@@ -7,10 +7,9 @@ import { createDraftFileName } from '@/storage/draftsCleanup';
 import type { DraftPost, MediaAttachment } from '@/storage/draftsSchema';
 import { findLinks } from '@/utils/findLinks';
 
-import { assertVideoLimits, findCountRefusal, getMediaKind } from './mediaRules';
+import { assertVideoLimits, findMediaLimitMessage, getMediaKind } from './mediaRules';
 import { selectPost, updatePost } from '../editor/editorStore';
 import type { Editor } from '../editor/editorStore';
-import { showRefusalToast } from '../showRefusalToast';
 
 async function storeFile(
   { draftFiles }: DeviceServices,
@@ -61,7 +60,7 @@ async function importVideo(
 }
 
 /** Media replaces the link card, so its link goes back into the text if the user deleted it there. */
-function keepLinkInText({ text, linkCardUrl }: DraftPost): string {
+function appendMissingCardUrl({ text, linkCardUrl }: DraftPost): string {
   if (!linkCardUrl || findLinks(text).some(({ uri }) => uri === linkCardUrl)) return text;
   return `${text.trimEnd()} ${linkCardUrl}`.trim();
 }
@@ -73,9 +72,12 @@ async function attachFile(
   file: PickedFile,
 ): Promise<void> {
   const kind = getMediaKind(file.mime);
-  const refusal = findCountRefusal(selectPost(editor.getState(), postId)?.media ?? [], kind);
-  if (refusal) {
-    showRefusalToast(refusal);
+  const limitMessage = findMediaLimitMessage(
+    selectPost(editor.getState(), postId)?.media ?? [],
+    kind,
+  );
+  if (limitMessage) {
+    showFailureToast(limitMessage);
     return;
   }
 
@@ -85,7 +87,7 @@ async function attachFile(
   if (!post) return;
   updatePost(editor, postId, {
     media: [...post.media, attachment],
-    text: keepLinkInText(post),
+    text: appendMissingCardUrl(post),
     linkCardUrl: undefined,
   });
 }

@@ -23,7 +23,10 @@ export function getMediaKind(mime: string): MediaKind {
 }
 
 /** Returns the reason why a post with `media` cannot take another file of `kind`, if there is one. */
-export function findCountRefusal(media: MediaAttachment[], kind: MediaKind): string | undefined {
+export function findMediaLimitMessage(
+  media: MediaAttachment[],
+  kind: MediaKind,
+): string | undefined {
   if (media.length === 0) return undefined;
   if (kind !== 'image' || media.some((attachment) => attachment.kind !== 'image')) {
     return `A post can have up to ${MAX_IMAGE_COUNT} images, or 1 video, or 1 GIF.`;

@@ -1,14 +1,14 @@
 import { showPickerError } from '@/components/showPickerError';
+import { showFailureToast } from '@/components/toast';
 import { useServices } from '@/services/DeviceServices';
 import type { MediaSource } from '@/services/mediaPicker';
 import type { MediaAttachment } from '@/storage/draftsSchema';
 
 import { attachFiles } from './attachFiles';
-import { findCountRefusal } from './mediaRules';
+import { findMediaLimitMessage } from './mediaRules';
 import { useEditor } from '../editor/EditorProvider';
 import { selectIsBusy, selectPost, trackAttachment } from '../editor/editorStore';
 import { MAX_IMAGE_COUNT, MAX_VIDEO_DURATION_MS } from '../limits';
-import { showRefusalToast } from '../showRefusalToast';
 
 /** `postId` defaults to the active post. */
 type PickMedia = (source: MediaSource, kind: MediaAttachment['kind'], postId?: string) => void;
@@ -20,9 +20,9 @@ export function usePickMedia(): PickMedia {
   return (source, kind, postId) => {
     const post = selectPost(editor.getState(), postId);
     if (!post || selectIsBusy(editor.getState())) return;
-    const refusal = findCountRefusal(post.media, kind);
-    if (refusal) {
-      showRefusalToast(refusal);
+    const limitMessage = findMediaLimitMessage(post.media, kind);
+    if (limitMessage) {
+      showFailureToast(limitMessage);
       return;
     }
 

@@ -21,7 +21,7 @@ import type { Editor } from '../editor/editorStore';
 
 const AUTHOR_CLASS = 'min-h-11 max-w-full flex-row items-center gap-2.5';
 
-function showAccountChoice(editor: Editor, accounts: Account[]): void {
+function showAccountMenu(editor: Editor, accounts: Account[]): void {
   const { draft } = editor.getState();
   showActionSheet({
     title: 'Post as',
@@ -38,7 +38,7 @@ function showAccountChoice(editor: Editor, accounts: Account[]): void {
 }
 
 /** A new draft can move to another account. The app's active account does not change. */
-function Author(): ReactNode {
+function AuthorSelector(): ReactNode {
   const { did, avatarUrl, displayName } = useCurrentAccount();
   const accounts = useAccounts().filter(({ isSessionRevoked }) => !isSessionRevoked);
   const editor = useEditor();
@@ -59,7 +59,7 @@ function Author(): ReactNode {
   return (
     <Pressable
       aria-label={`Posting as ${displayName}. Change account`}
-      onPress={() => showAccountChoice(editor, accounts)}
+      onPress={() => showAccountMenu(editor, accounts)}
       className={AUTHOR_CLASS}
     >
       {identity}
@@ -86,7 +86,7 @@ export function AuthorRow(): ReactNode {
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-2">
-      <Author />
+      <AuthorSelector />
       {!isReply && <InteractionSettingsChip />}
     </View>
   );

@@ -10,7 +10,7 @@ import { useEditor, useEditorState } from '../editor/EditorProvider';
 import { closePanel, selectPost, updatePost } from '../editor/editorStore';
 
 const TITLE = 'Content warning';
-const OPTIONS: { warning: ContentWarning; label: string; description: string }[] = [
+const WARNING_OPTIONS: { warning: ContentWarning; label: string; description: string }[] = [
   { warning: 'sexual', label: 'Suggestive', description: 'Meant for adults, but not explicit' },
   { warning: 'nudity', label: 'Nudity', description: 'Artistic or non-sexual nudity' },
   { warning: 'porn', label: 'Adult content', description: 'Sexual activity or erotic nudity' },
@@ -22,7 +22,7 @@ const OPTIONS: { warning: ContentWarning; label: string; description: string }[]
 ];
 
 export function describeContentWarnings(warnings: ContentWarning[]): string {
-  return OPTIONS.filter(({ warning }) => warnings.includes(warning))
+  return WARNING_OPTIONS.filter(({ warning }) => warnings.includes(warning))
     .map(({ label }) => label)
     .join(', ');
 }
@@ -35,7 +35,7 @@ export function ContentWarningSheet(): ReactNode {
   return (
     <Sheet title={TITLE} isTitleVisible={false} onClose={() => closePanel(editor)}>
       <PanelHeader title={TITLE} />
-      {OPTIONS.map(({ warning, ...texts }) => (
+      {WARNING_OPTIONS.map(({ warning, ...texts }) => (
         <CheckRow
           key={warning}
           role="checkbox"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { LanguageList } from '@/components/LanguageList';
+import { showFailureToast } from '@/components/toast';
 
 import { PanelHeader } from './PanelHeader';
 import { toggleValue } from './toggleValue';
@@ -8,7 +9,6 @@ import { getComposerHistoryStore } from '../composerHistory';
 import { useEditor, useEditorState } from '../editor/EditorProvider';
 import { updateDraft } from '../editor/editorStore';
 import { MAX_LANGUAGE_COUNT } from '../limits';
-import { showRefusalToast } from '../showRefusalToast';
 
 export function LanguagePanel(): ReactNode {
   const editor = useEditor();
@@ -17,7 +17,7 @@ export function LanguagePanel(): ReactNode {
   function toggleLanguage(code: string): void {
     const langs = toggleValue(draft.langs, code);
     if (langs.length > MAX_LANGUAGE_COUNT) {
-      showRefusalToast(`A post can have up to ${MAX_LANGUAGE_COUNT} languages.`);
+      showFailureToast(`A post can have up to ${MAX_LANGUAGE_COUNT} languages.`);
       return;
     }
     updateDraft(editor, { langs });

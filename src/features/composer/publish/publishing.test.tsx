@@ -15,6 +15,7 @@ import {
 import { buildErrorResponse } from '@/testing/FakeBackend';
 import { renderWithAccount } from '@/testing/renderWithAccount';
 import { restartApp, TEST_ACCOUNT } from '@/testing/testAccount';
+import { HOUR_MS } from '@/utils/durations';
 
 import { createRecordKey } from './createRecordKey';
 import { ComposerScreen } from '../ComposerScreen';
@@ -25,9 +26,8 @@ jest.mock('expo-router', () => ({
   useNavigation: jest.fn(),
 }));
 
-const HOUR_MS = 3_600_000;
-const OUTAGE = buildErrorResponse(504, 'UPSTREAM_UNAVAILABLE');
-const WHOLE_DRAFT = { hasFailed: true, posts: [{ text: 'Ridge', media: [{ kind: 'image' }] }] };
+const GATEWAY_TIMEOUT_RESPONSE = buildErrorResponse(504, 'UPSTREAM_UNAVAILABLE');
+const EXPECTED_DRAFT = { hasFailed: true, posts: [{ text: 'Ridge', media: [{ kind: 'image' }] }] };
 const { did } = TEST_ACCOUNT;
 
 let backend;
@@ -44,7 +44,7 @@ async function writePost() {
   await pressButton('Add images');
 }
 
-async function failToPost() {
+async function submitFailingPost() {
   await pressButton('Post');
   await screen.findByText(/Your post is saved as a draft/);
 }
@@ -53,7 +53,7 @@ function listSentPosts() {
   return backend.getRequests('POST /posts').flatMap(({ body }) => body.posts);
 }
 
-function answerAsDuplicate() {
+function stubDuplicateResponse() {
   backend.setHandler('POST /posts', () => ({ uri: PUBLISHED_URI, isDuplicate: true }));
 }
 
@@ -97,31 +97,33 @@ it('keeps one whole draft and sends nothing while offline', async () => {
   await writePost();
   act(() => onlineManager.setOnline(false));
 
-  await failToPost();
+  await submitFailingPost();
 
-  expect(listDrafts(did)).toMatchObject([WHOLE_DRAFT]);
+  expect(listDrafts(did)).toMatchObject([EXPECTED_DRAFT]);
   expect(services.uploader.uploadFile).not.toHaveBeenCalled();
 });
 
 it('keeps one whole draft and writes no post when an upload fails', async () => {
-  services.uploader.uploadFile.mockResolvedValue(buildUploadResponse(OUTAGE, 504));
+  services.uploader.uploadFile.mockResolvedValue(
+    buildUploadResponse(GATEWAY_TIMEOUT_RESPONSE, 504),
+  );
   await writePost();
 
-  await failToPost();
+  await submitFailingPost();
 
-  expect(listDrafts(did)).toMatchObject([WHOLE_DRAFT]);
+  expect(listDrafts(did)).toMatchObject([EXPECTED_DRAFT]);
   expect(listSentPosts()).toEqual([]);
 });
 
 describe('after the write has answered 504', () => {
   beforeEach(async () => {
-    backend.setHandler('POST /posts', () => OUTAGE);
+    backend.setHandler('POST /posts', () => GATEWAY_TIMEOUT_RESPONSE);
     await writePost();
-    await failToPost();
+    await submitFailingPost();
   });
 
   it('keeps one whole draft', () => {
-    expect(listDrafts(did)).toMatchObject([WHOLE_DRAFT]);
+    expect(listDrafts(did)).toMatchObject([EXPECTED_DRAFT]);
   });
 
   it('retries without uploading again', async () => {
@@ -132,7 +134,7 @@ describe('after the write has answered 504', () => {
   });
 
   it('retries with the same record key after a restart', async () => {
-    answerAsDuplicate();
+    stubDuplicateResponse();
     await screen.unmountAsync();
     await restartApp();
     renderWithAccount(<ComposerScreen draftId={listDrafts(did)[0].id} />, services);
@@ -146,7 +148,7 @@ describe('after the write has answered 504', () => {
   });
 
   it('keeps later edits when the first attempt turns out to be published', async () => {
-    answerAsDuplicate();
+    stubDuplicateResponse();
     await enterText('Ridge, day two');
 
     await pressButton('Post');
@@ -161,7 +163,7 @@ describe('after the write has answered 504', () => {
 it('uploads again after the network has dropped the blob', async () => {
   backend.setHandler('POST /posts', () => buildErrorResponse(422, 'MEDIA_EXPIRED'));
   await writePost();
-  await failToPost();
+  await submitFailingPost();
 
   await pressButton('Post');
 

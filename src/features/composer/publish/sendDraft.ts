@@ -65,7 +65,7 @@ export async function sendDraft(
       contentWarnings: canHaveContentWarning(post) ? post.contentWarnings : [],
     });
   }
-  if (signal.aborted) throw new Error('The user cancelled as the last upload ended');
+  if (signal.aborted) throw new Error('signal was aborted after the last upload');
 
   editor.setState({ progress: { label: 'Posting…', fraction: UPLOAD_FRACTION } });
   await saveChanges(editor, { firstAttempt });

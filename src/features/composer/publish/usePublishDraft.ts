@@ -5,7 +5,7 @@ import { getErrorMessage } from '@/api/errorMessages';
 import type { PublishResult } from '@/api/generated/types.gen';
 import { getServerTime } from '@/api/serverClock';
 import { useAccountScope } from '@/auth/AccountScope';
-import { showToast } from '@/components/toast';
+import { showFailureToast, showToast } from '@/components/toast';
 import { getPublishedPostStore } from '@/features/posts/state/publishedPost';
 import { recordReplyCountChange } from '@/features/posts/state/replyCounts';
 import { useServices } from '@/services/DeviceServices';
@@ -18,7 +18,6 @@ import { useOpenThread } from './useOpenThread';
 import { addRecentTags } from '../composerHistory';
 import { useEditor } from '../editor/EditorProvider';
 import { closeEditor, saveChanges, selectIsBusy } from '../editor/editorStore';
-import { showRefusalToast } from '../showRefusalToast';
 import { analyzePost } from '../text/analyzePost';
 
 /** Following is absent on purpose: only the user moves it. */
@@ -81,7 +80,7 @@ export function usePublishDraft(): () => Promise<void> {
         message: 'Offline. Your post is saved as a draft.',
       });
     } else {
-      showRefusalToast(`${getErrorMessage(error)} Your post is saved as a draft.`);
+      showFailureToast(`${getErrorMessage(error)} Your post is saved as a draft.`);
     }
   }
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { getAccountScope } from '@/auth/AccountScope';
+import { showFailureToast } from '@/components/toast';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useServices } from '@/services/DeviceServices';
 import type { DeviceServices } from '@/services/DeviceServices';
@@ -9,7 +10,6 @@ import { selectIsPublishing, selectPost, trackAttachment, updatePost } from '../
 import type { Editor } from '../editor/editorStore';
 import { attachLinks } from '../embeds/attachLinks';
 import { attachFiles } from '../media/attachFiles';
-import { showRefusalToast } from '../showRefusalToast';
 
 async function importSharedContent(editor: Editor, services: DeviceServices): Promise<void> {
   const { text, files } = services.incomingShare.readContent();
@@ -17,7 +17,7 @@ async function importSharedContent(editor: Editor, services: DeviceServices): Pr
   if (!post || (text === '' && files.length === 0)) return;
   if (selectIsPublishing(editor.getState())) {
     services.incomingShare.clearContent();
-    showRefusalToast('Share that again once this post has been sent.');
+    showFailureToast('Share that again once this post has been sent.');
     return;
   }
 

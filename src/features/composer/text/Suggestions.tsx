@@ -16,7 +16,7 @@ import { deduplicateTags, getComposerHistoryStore } from '../composerHistory';
 import { useEditor, useEditorState } from '../editor/EditorProvider';
 import { selectPost, updatePost } from '../editor/editorStore';
 
-const DEBOUNCE_MS = 150;
+const DEBOUNCE_DELAY_MS = 150;
 const MAX_TAG_COUNT = 8;
 
 interface SuggestionRowProps {
@@ -51,7 +51,7 @@ interface SuggestionListProps {
 
 function MentionSuggestions({ prefix, onSelect }: SuggestionListProps): ReactNode {
   const { api } = useAccountScope();
-  const [debouncedPrefix] = useDebounce(prefix, DEBOUNCE_MS);
+  const [debouncedPrefix] = useDebounce(prefix, DEBOUNCE_DELAY_MS);
   const { data } = useQuery({
     ...getActorSuggestionsQueryOptions(api, debouncedPrefix),
     placeholderData: keepPreviousData,
@@ -71,7 +71,7 @@ function MentionSuggestions({ prefix, onSelect }: SuggestionListProps): ReactNod
 function TagSuggestions({ prefix, onSelect }: SuggestionListProps): ReactNode {
   const { api, did } = useAccountScope();
   const recentTags = useStore(getComposerHistoryStore(did), (history) => history.recentTags);
-  const [debouncedPrefix] = useDebounce(prefix, DEBOUNCE_MS);
+  const [debouncedPrefix] = useDebounce(prefix, DEBOUNCE_DELAY_MS);
   const { data } = useQuery({
     ...getHashtagSuggestionsQueryOptions(api, debouncedPrefix),
     placeholderData: keepPreviousData,

@@ -1,8 +1,10 @@
 import type { TextSegment } from '@/api/generated/types.gen';
 import type { DraftPost } from '@/storage/draftsSchema';
-import { countGraphemes, countUtf8Bytes } from '@/utils/countGraphemes';
+import { countGraphemes } from '@/utils/countGraphemes';
+import { countUtf8Bytes } from '@/utils/countUtf8Bytes';
 import { formatCount } from '@/utils/formatCount';
-import { parseRichText, shortenLinks } from '@/utils/parseRichText';
+import { parseRichText } from '@/utils/parseRichText';
+import { shortenLinks } from '@/utils/shortenLinks';
 
 import { MAX_ALT_GRAPHEMES, MAX_TEXT_BYTES, MAX_TEXT_GRAPHEMES } from '../limits';
 

@@ -13,7 +13,7 @@ const TEXT_BEFORE_CARET_PATTERN = new RegExp(
   String.raw`(?<![a-zA-Z\d@#/])([@＠#＃])((?:${WORD_CHARACTER}|\.){0,64})$`,
   'u',
 );
-/** ASCII only, so that a completion never swallows a sentence in a script without spaces. */
+/** ASCII only, so that a completion never replaces a sentence in a script without spaces. */
 const TEXT_AFTER_CARET_PATTERN = /^(?:\.?[\w-])*/;
 
 export function findCompletionTarget(

@@ -9,7 +9,7 @@ import { formatClockTime, formatTimeOrDay } from '@/utils/formatTime';
 
 import { formatSince } from './formatSince';
 
-const HOUR_MINUTES = 60;
+const MINUTES_PER_HOUR = 60;
 const MIN_BUCKET_COUNT = 3;
 
 export function ActivityChart({ activity }: { activity: CatchUpActivity }): ReactNode {
@@ -20,7 +20,7 @@ export function ActivityChart({ activity }: { activity: CatchUpActivity }): Reac
   const peak = buckets.reduce((highest, bucket) =>
     bucket.postCount > highest.postCount ? bucket : highest,
   );
-  const formatAxisTime = bucketMinutes > HOUR_MINUTES ? formatTimeOrDay : formatClockTime;
+  const formatAxisTime = bucketMinutes > MINUTES_PER_HOUR ? formatTimeOrDay : formatClockTime;
   const axisLabels = buckets
     .filter((_bucket, index) => index === 0 || index === Math.floor(buckets.length / 2))
     .map((bucket) => formatAxisTime(bucket.startedAt, nowMs));

@@ -11,7 +11,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import type { DigestProps } from './DigestGate';
 import { DigestSummary } from './DigestSummary';
-import { PeopleStrip } from './PeopleStrip';
+import { PersonCarousel } from './PersonCarousel';
 import { SharedLinks } from './SharedLinks';
 import { useCatchUp } from './useCatchUp';
 import { useCatchUpItems } from './useCatchUpItems';
@@ -62,7 +62,7 @@ export function DigestList({ catchUpId, digest }: DigestProps): ReactNode {
       ListHeaderComponent={
         <View className="border-b border-border">
           <DigestSummary digest={digest} />
-          <PeopleStrip people={digest.people} />
+          <PersonCarousel people={digest.people} />
           <ChipTabs
             label="Highlights"
             options={SECTION_OPTIONS}

@@ -12,7 +12,7 @@ import { showErrorToast } from '@/components/toast';
 import { markAsRead } from './markAsRead';
 import { selectFeed } from '../pinned/selectedFeed';
 
-function confirmWithoutUndo(): Promise<boolean> {
+function confirmMarkAsRead(): Promise<boolean> {
   return confirmAction({
     title: 'Mark everything as read?',
     message: "Your spot is too far back to find again, so this can't be undone.",
@@ -33,7 +33,7 @@ export function MarkAsReadBar({ canUndo }: { canUndo: boolean }): ReactNode {
   });
 
   async function handlePress(): Promise<void> {
-    if (canUndo || (await confirmWithoutUndo())) mutation.mutate();
+    if (canUndo || (await confirmMarkAsRead())) mutation.mutate();
   }
 
   return (

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -13,15 +12,15 @@ import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { showErrorToast } from '@/components/toast';
+import { openProfile } from '@/features/posts/actions/openProfile';
+import { describeCollection } from '@/features/posts/embeds/embedTexts';
 import { PinFeedButton } from '@/features/posts/PinFeedButton';
 import { PostListSkeleton } from '@/features/posts/PostListSkeleton';
 import { getWebUrl } from '@/navigation/getWebUrl';
-import { getProfileRoute } from '@/navigation/routes';
 import { useServices } from '@/services/DeviceServices';
 import { formatQuantity } from '@/utils/formatCount';
 
 import { CustomFeedList } from './CustomFeedList';
-import { describeCreator } from './describeCreator';
 import { FeedAvatar } from './FeedAvatar';
 
 function FeedDetails({ feed }: { feed: FeedSummary }): ReactNode {
@@ -29,7 +28,7 @@ function FeedDetails({ feed }: { feed: FeedSummary }): ReactNode {
     <View className="gap-3 border-b border-border p-4">
       <Pressable
         role="link"
-        onPress={() => router.push(getProfileRoute(feed.creator.did))}
+        onPress={() => openProfile(feed.creator.did)}
         className="flex-row items-center gap-3.5"
       >
         <FeedAvatar feed={feed} size={60} />
@@ -38,7 +37,7 @@ function FeedDetails({ feed }: { feed: FeedSummary }): ReactNode {
             {feed.name}
           </Text>
           <Text variant="small" tone="muted" numberOfLines={2}>
-            {describeCreator(feed)}
+            {describeCollection(feed)}
             {feed.likeCount ? ` · ${formatQuantity(feed.likeCount, 'like')}` : ''}
           </Text>
         </View>

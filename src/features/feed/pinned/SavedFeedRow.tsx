@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import type { SavedFeed } from '@/api/generated/types.gen';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { describeCollection } from '@/features/posts/embeds/embedTexts';
 import { getFeedRoute } from '@/navigation/routes';
 
-import { describeCreator } from './describeCreator';
 import { FeedAvatar } from './FeedAvatar';
 
 export function getFeedName({ summary }: SavedFeed): string {
@@ -35,7 +35,7 @@ export function SavedFeedRow({ feed, children }: SavedFeedRowProps): ReactNode {
             {getFeedName(feed)}
           </Text>
           <Text variant="caption" weight="medium" tone="muted" numberOfLines={1}>
-            {feed.summary ? describeCreator(feed.summary) : 'Deleted or hidden'}
+            {feed.summary ? describeCollection(feed.summary) : 'Deleted or hidden'}
           </Text>
         </View>
       </Pressable>

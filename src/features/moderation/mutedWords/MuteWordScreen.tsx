@@ -17,12 +17,12 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackHeader } from '@/components/StackHeader';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useFormExit } from '@/hooks/useFormExit';
+import { DAY_MS } from '@/utils/durations';
 import { buildLimitedTextSchema } from '@/utils/limitedText';
 
 import { useMutedWordMutation } from './useMutedWordMutation';
 
-const MAX_GRAPHEME_COUNT = 1000;
-const DAY_MS = 86_400_000;
+const MAX_WORD_GRAPHEMES = 1000;
 const FOREVER = 'forever';
 const DAY_COUNT_OPTIONS = [
   { value: FOREVER, label: 'Forever' },
@@ -32,7 +32,7 @@ const DAY_COUNT_OPTIONS = [
 ];
 
 const formSchema = z.object({
-  value: buildLimitedTextSchema(MAX_GRAPHEME_COUNT).regex(
+  value: buildLimitedTextSchema(MAX_WORD_GRAPHEMES).regex(
     /[^\s#＃\p{Cf}]/u,
     'Enter a word, phrase or hashtag.',
   ),

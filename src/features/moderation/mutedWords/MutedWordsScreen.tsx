@@ -26,17 +26,17 @@ const ADD_ACTION = { label: 'Mute a word', onPress: () => router.push('/mute-wor
 
 function MutedWordRow({ word }: { word: MutedWord }): ReactNode {
   const nowMs = useServerTime();
-  const addition = useMutedWordMutation(addMutedWord);
-  const removal = useMutedWordMutation(removeMutedWord);
+  const addMutation = useMutedWordMutation(addMutedWord);
+  const removeMutation = useMutedWordMutation(removeMutedWord);
   const text = formatMutedWord(word);
 
   async function removeWord(): Promise<void> {
-    await removal.mutateAsync(word);
+    await removeMutation.mutateAsync(word);
     showToast({
       message: `Unmuted “${text}”`,
       action: {
         label: 'Undo',
-        onPress: () => void addition.mutateAsync(word).catch(showErrorToast),
+        onPress: () => void addMutation.mutateAsync(word).catch(showErrorToast),
       },
     });
   }
@@ -55,7 +55,7 @@ function MutedWordRow({ word }: { word: MutedWord }): ReactNode {
         variant="plain"
         icon="trash-outline"
         label={`Unmute ${text}`}
-        disabled={removal.isPending && removal.variables === word}
+        disabled={removeMutation.isPending && removeMutation.variables === word}
         onPress={() => void removeWord().catch(showErrorToast)}
       />
     </View>

@@ -1,7 +1,7 @@
 import type { MutedWord } from '@/api/generated/types.gen';
+import { HOUR_MS } from '@/utils/durations';
 import { formatQuantity } from '@/utils/formatCount';
 
-const HOUR_MS = 3_600_000;
 const HOURS_PER_DAY = 24;
 
 export function formatMutedWord({ value, isTagOnly }: MutedWord): string {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { AccessibilityProps } from 'react-native';
 
 import type { Actor, Post } from '@/api/generated/types.gen';
 import { openLink } from '@/navigation/openLink';
@@ -29,6 +30,13 @@ interface CardState {
   viewState: PostViewState;
   reposter: Actor | undefined;
   isFocused: boolean;
+}
+
+export function buildCustomActionProps(actions: CustomActions): AccessibilityProps {
+  return {
+    accessibilityActions: Object.keys(actions).map((name) => ({ name, label: name })),
+    onAccessibilityAction: (event) => actions[event.nativeEvent.actionName]?.(),
+  };
 }
 
 function buildTranslationActions({ context, post, viewState }: CardState): CustomActions {

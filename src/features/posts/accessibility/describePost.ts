@@ -7,7 +7,7 @@ import type {
 } from '@/api/generated/types.gen';
 import { formatQuantity } from '@/utils/formatCount';
 
-import { describeModeration } from '../describeModeration';
+import { describeHiddenPost, describeModeration } from '../describeModeration';
 import {
   describeCollection,
   getLinkHost,
@@ -49,7 +49,7 @@ function describeMedia(media: MediaEmbed): string {
 }
 
 function describeContent({ text, embed }: PostContent, moderation?: PostModeration): string {
-  if (moderation?.action === 'collapse') return `Hidden: ${describeModeration(moderation)}`;
+  if (moderation?.action === 'collapse') return describeHiddenPost(moderation);
   if (!embed.media) return text;
   return joinPhrases([
     text,

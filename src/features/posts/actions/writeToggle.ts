@@ -15,18 +15,25 @@ import {
 import type { ToggleName, ToggleValue } from '../state/toggles';
 
 /** Writes the opposite of the current value, and returns the new one. */
-async function sendInverse(
+async function sendInvertedToggle(
   api: ApiClient,
   post: Post,
   name: ToggleName,
   { isOn: wasOn, recordUri }: ToggleValue,
 ): Promise<ToggleValue> {
-  if (name === 'threadMute') await setThreadMuted(api, getSubjectUri(post, name), !wasOn);
-  else if (name === 'save')
-    await (wasOn ? deleteBookmark(api, post.uri) : createBookmark(api, post));
-  else if (wasOn) await deleteEngagement(api, name, post.uri, recordUri);
-  else return { isOn: true, ...(await createEngagement(api, name, post)) };
-  return { isOn: !wasOn };
+  const isOn = !wasOn;
+  if (name === 'threadMute') {
+    await setThreadMuted(api, getSubjectUri(post, name), isOn);
+    return { isOn };
+  }
+  if (name === 'save') {
+    await (isOn ? createBookmark(api, post) : deleteBookmark(api, post.uri));
+    return { isOn };
+  }
+  if (isOn) return { isOn, ...(await createEngagement(api, name, post)) };
+
+  await deleteEngagement(api, name, post.uri, recordUri);
+  return { isOn };
 }
 
 /**
@@ -46,7 +53,7 @@ export async function writeToggle(
   try {
     let value = getConfirmedToggle(did, post, name);
     while (getPendingToggle(did, post, name) === !value.isOn) {
-      value = await sendInverse(api, post, name, value);
+      value = await sendInvertedToggle(api, post, name, value);
       setConfirmedToggle(did, post, name, value);
     }
   } catch (error) {

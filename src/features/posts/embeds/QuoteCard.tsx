@@ -15,7 +15,7 @@ import { PostByline } from '../PostByline';
 import { RichText } from '../RichText';
 import { EmbedCard } from './EmbedCard';
 import { UnavailableEmbedNotice } from './EmbedNotices';
-import { getThumbnailUrl } from './getThumbnailUrl';
+import { getPostThumbnailUrl } from './getThumbnailUrl';
 import { PostMedia } from './PostMedia';
 import { useDeletedPostUris } from '../state/deletedPosts';
 import { usePostViewState } from '../state/viewState';
@@ -31,8 +31,7 @@ interface QuoteCardProps {
 }
 
 function QuotePreview({ post }: { post: PostContent }): ReactNode {
-  const { media } = post.embed;
-  const thumbnailUrl = media && !post.moderation ? getThumbnailUrl(media) : undefined;
+  const thumbnailUrl = getPostThumbnailUrl(post);
 
   return (
     <View className="flex-row gap-3">

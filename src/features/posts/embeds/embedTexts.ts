@@ -12,7 +12,11 @@ export const UNAVAILABLE_TEXTS: Record<UnavailableEmbed['reason'], string> = {
   moderated: 'Hidden by your moderation settings',
 };
 
-export function describeCollection({ kind, creator }: CollectionEmbed): string {
+/** "Feed by @ines.example.com". */
+export function describeCollection({
+  kind,
+  creator,
+}: Pick<CollectionEmbed, 'kind' | 'creator'>): string {
   return `${COLLECTION_NOUNS[kind]} by @${creator.handle}`;
 }
 

@@ -1,7 +1,7 @@
 import type { Actor, RestrictionType } from '@/api/generated/types.gen';
 import type { AccountScope } from '@/auth/AccountScope';
 import { confirmAction } from '@/components/dialog';
-import { showToast } from '@/components/toast';
+import { showFailureToast, showToast } from '@/components/toast';
 
 import { refreshModeratedContent } from './refreshModeratedContent';
 import { changeRelationship, RELATIONSHIP_FIELDS } from '../people/relationships';
@@ -35,10 +35,7 @@ async function applyRestriction(
   const relationship = await changeRelationship(scope, { type, did: actor.did, isActive });
   if (!relationship) return;
   if (relationship[RELATIONSHIP_FIELDS[type]] !== isActive) {
-    showToast({
-      icon: 'alert-circle-outline',
-      message: `@${actor.handle} is on a moderation list that you subscribe to on Bluesky.`,
-    });
+    showFailureToast(`@${actor.handle} is on a moderation list that you subscribe to on Bluesky.`);
     return;
   }
 

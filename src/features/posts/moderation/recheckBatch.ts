@@ -17,7 +17,7 @@ export function sortByDistance(windows: FeedItem[][], sortedAt: string | undefin
   return [...new Map(entries.map(({ item }) => [item.itemKey, item])).values()];
 }
 
-/** Distant items wait until the reader approaches them, which spares the network's rate limit. */
+/** Defers distant items until the position is near them, to stay within the network's rate limit. */
 export function selectBatch(
   nearestItems: FeedItem[],
   staleKeys: ReadonlySet<string>,

@@ -11,7 +11,7 @@ import { ActorListSkeleton } from '@/components/Skeleton';
 import { FollowButton } from './FollowButton';
 import { openProfile } from '../actions/openProfile';
 
-const ESTIMATED_ROW_HEIGHT_PX = 96;
+const ESTIMATED_ROW_HEIGHT_PT = 96;
 
 interface ActorListProps extends Partial<ListProps<ActorSummary>> {
   query: UseInfiniteQueryResult<InfiniteData<ActorPage>>;
@@ -37,7 +37,7 @@ export function ActorList({ query, renderAction, ...listProps }: ActorListProps)
           trailing={renderAction ? renderAction(actor) : <FollowButton actor={actor} />}
         />
       )}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT_PT}
       skeleton={<ActorListSkeleton />}
       {...listProps}
     />

@@ -1,20 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildActor } from '@/testing/fixtures';
+import { buildActor, buildRelationship } from '@/testing/fixtures';
 import { renderWithAccount } from '@/testing/renderWithAccount';
 import { signInTestAccount } from '@/testing/testAccount';
 
 import { FollowButton } from './FollowButton';
 
 const PATH = '/relationships/follow/did:plc:author';
-const relationship = {
-  isFollowing: false,
-  isFollowedBy: false,
-  isMuted: false,
-  areRepostsMuted: false,
-  isBlocking: false,
-  isBlockedBy: false,
-};
+const relationship = buildRelationship();
 
 async function renderButton() {
   const account = await signInTestAccount();

@@ -12,7 +12,7 @@ interface FollowButtonProps {
   isRelationshipCurrent?: boolean;
 }
 
-function getLabel({ isFollowing, isFollowedBy }: Relationship): string {
+function getFollowLabel({ isFollowing, isFollowedBy }: Relationship): string {
   if (isFollowing) return 'Following';
   return isFollowedBy ? 'Follow back' : 'Follow';
 }
@@ -25,7 +25,7 @@ export function FollowButton({ actor, isRelationshipCurrent }: FollowButtonProps
   const { isFollowing, isBlocking, isBlockedBy } = relationship;
   if (actor.did === scope.did || isBlocking || isBlockedBy) return null;
 
-  const label = getLabel(relationship);
+  const label = getFollowLabel(relationship);
   return (
     <Button
       size="small"

@@ -45,19 +45,22 @@ export async function changeRelationship(
   change: RelationshipChange,
 ): Promise<Relationship | undefined> {
   const store = getRelationshipStore(did);
-  const readLocal = (): LocalRelationship => store.getState()[change.did] ?? {};
-  const updateLocal = (fields: LocalRelationship): void =>
-    store.setState({ [change.did]: { ...readLocal(), ...fields } });
+  const readLocalRelationship = (): LocalRelationship => store.getState()[change.did] ?? {};
+  const updateLocalRelationship = (fields: LocalRelationship): void =>
+    store.setState({ [change.did]: { ...readLocalRelationship(), ...fields } });
 
-  const pending = { ...readLocal().pending, [RELATIONSHIP_FIELDS[change.type]]: change.isActive };
-  updateLocal({ pending });
+  const pending = {
+    ...readLocalRelationship().pending,
+    [RELATIONSHIP_FIELDS[change.type]]: change.isActive,
+  };
+  updateLocalRelationship({ pending });
   try {
     const relationship = await new MutationObserver(queryClient, {
       // Changes to one person reach the backend in order.
       scope: { id: `relationship/${change.did}` },
       mutationFn: () => sendRelationshipChange(api, change),
     }).mutate();
-    updateLocal({ confirmed: { relationship, receivedAtMs: Date.now() } });
+    updateLocalRelationship({ confirmed: { relationship, receivedAtMs: Date.now() } });
     // A refetch now would remove the row from a list of followed accounts that is being edited.
     for (const queryKey of [['profile', did], ['profileConnections']]) {
       void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
@@ -67,6 +70,7 @@ export async function changeRelationship(
     showErrorToast(error);
     return undefined;
   } finally {
-    if (readLocal().pending === pending) updateLocal({ pending: undefined });
+    if (readLocalRelationship().pending === pending)
+      updateLocalRelationship({ pending: undefined });
   }
 }

@@ -14,7 +14,7 @@ interface StoredViewState {
 }
 
 export interface PostViewState {
-  /** The post's moderation, unless the user has chosen to see past it. */
+  /** The post's moderation, unless the user has revealed the post. */
   moderation?: PostModeration;
   translation?: TranslationState;
 }

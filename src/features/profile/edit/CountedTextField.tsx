@@ -8,11 +8,11 @@ import type { TextInputProps } from '@/components/TextInput';
 import { countGraphemes } from '@/utils/countGraphemes';
 
 import { MAX_GRAPHEME_COUNTS } from './profileForm';
-import type { ProfileFormValues } from './profileForm';
+import type { ProfileFormValues, TextFieldName } from './profileForm';
 
 interface CountedTextFieldProps extends TextInputProps {
   control: Control<ProfileFormValues>;
-  name: keyof typeof MAX_GRAPHEME_COUNTS;
+  name: TextFieldName;
   label: string;
 }
 

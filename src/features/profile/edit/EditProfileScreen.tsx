@@ -19,11 +19,18 @@ import { useServices } from '@/services/DeviceServices';
 
 import { CountedTextField } from './CountedTextField';
 import { ImageField } from './ImageField';
-import { getInitialValues, profileFormSchema, saveProfile } from './profileForm';
+import { getInitialValues, profileFormSchema } from './profileForm';
 import type { ProfileFormValues } from './profileForm';
 import { useProfileQuery } from '../useProfileQueries';
+import { saveProfile } from './saveProfile';
 
-function Frame({ action, children }: { action?: ReactNode; children: ReactNode }): ReactNode {
+function EditProfileFrame({
+  action,
+  children,
+}: {
+  action?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
   const header = <StackHeader title="Edit profile" isModal trailing={action} />;
   return (
     <Screen edges={['top', 'bottom']} header={header}>
@@ -62,7 +69,7 @@ function EditProfileForm({ profile }: { profile: Profile }): ReactNode {
   );
 
   return (
-    <Frame action={saveButton}>
+    <EditProfileFrame action={saveButton}>
       <FormScrollView>
         <ImageField control={control} name="banner" currentUri={profile.bannerUrl} />
         <View className="-mt-11 ml-3 self-start rounded-full bg-background p-1">
@@ -90,7 +97,7 @@ function EditProfileForm({ profile }: { profile: Profile }): ReactNode {
           />
         </View>
       </FormScrollView>
-    </Frame>
+    </EditProfileFrame>
   );
 }
 
@@ -104,8 +111,8 @@ export function EditProfileScreen(): ReactNode {
     </SkeletonList>
   );
   return (
-    <Frame>
+    <EditProfileFrame>
       <QueryFallback query={query} skeleton={skeleton} />
-    </Frame>
+    </EditProfileFrame>
   );
 }

@@ -44,7 +44,7 @@ export function ImageField({ control, name, currentUri }: ImageFieldProps): Reac
     if (image) onChange(image);
   }
 
-  function showSources(): void {
+  function showSourceMenu(): void {
     const actions: SheetAction[] = [
       { label: 'Choose a photo', icon: 'images-outline', onPress: () => pickImage('library') },
       { label: 'Take a photo', icon: 'camera-outline', onPress: () => pickImage('camera') },
@@ -59,7 +59,7 @@ export function ImageField({ control, name, currentUri }: ImageFieldProps): Reac
   }
 
   return (
-    <Pressable aria-label={label} onPress={showSources}>
+    <Pressable aria-label={label} onPress={showSourceMenu}>
       {name === 'avatar' ? <Avatar uri={uri} size={AVATAR_SIZE_PT} /> : <ProfileBanner uri={uri} />}
       <View
         className={`absolute h-9 w-9 items-center justify-center rounded-full border-2 border-background bg-control ${iconClass}`}

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import type { IconName } from '@/components/Icon';
 import { getComposerRoute } from '@/navigation/routes';
 
-const CONTENT: Record<ProfileTab, { icon: IconName; subject: string }> = {
+const EMPTY_STATES: Record<ProfileTab, { icon: IconName; subject: string }> = {
   posts: { icon: 'create-outline', subject: 'posts and reposts' },
   replies: { icon: 'chatbubble-outline', subject: 'replies' },
   media: { icon: 'images-outline', subject: 'photos and videos' },
@@ -18,7 +18,7 @@ const WRITE_ACTION = { label: 'Write a post', onPress: () => router.push(getComp
 
 export function EmptyTab({ did, tab }: { did: string; tab: ProfileTab }): ReactNode {
   const isOwn = did === useAccountScope().did;
-  const { icon, subject } = CONTENT[tab];
+  const { icon, subject } = EMPTY_STATES[tab];
 
   return (
     <EmptyState

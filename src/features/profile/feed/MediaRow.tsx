@@ -8,8 +8,8 @@ import { Image } from '@/components/Image';
 import { Pressable } from '@/components/Pressable';
 import { SkeletonList } from '@/components/Skeleton';
 import { openThread } from '@/features/posts/actions/openThread';
-import { describeModeration } from '@/features/posts/describeModeration';
-import { getThumbnailUrl } from '@/features/posts/embeds/getThumbnailUrl';
+import { describeHiddenPost } from '@/features/posts/describeModeration';
+import { getPostThumbnailUrl } from '@/features/posts/embeds/getThumbnailUrl';
 import { MediaBadge } from '@/features/posts/embeds/MediaBadge';
 
 import { MEDIA_COLUMN_COUNT } from './profileRows';
@@ -21,7 +21,7 @@ function getBadgeLabel({ embed: { media } }: Post): string | undefined {
 }
 
 function describeTile(post: Post): string {
-  if (post.moderation) return `Hidden: ${describeModeration(post.moderation)}`;
+  if (post.moderation) return describeHiddenPost(post.moderation);
   const { media } = post.embed;
   const alt = media?.type === 'images' ? media.images[0]?.alt : undefined;
   return `${getBadgeLabel(post) ?? 'Image'}. ${alt || post.text}`;
@@ -30,7 +30,7 @@ function describeTile(post: Post): string {
 function TileContent({ post }: { post: Post }): ReactNode {
   if (post.moderation) return <Icon name="eye-off-outline" size={28} tone="muted" />;
 
-  const thumbnailUrl = post.embed.media && getThumbnailUrl(post.embed.media);
+  const thumbnailUrl = getPostThumbnailUrl(post);
   const badgeLabel = getBadgeLabel(post);
   return (
     <>

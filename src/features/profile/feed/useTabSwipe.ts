@@ -17,7 +17,7 @@ const PROJECTION_SECONDS = 0.12;
 const ENTRY_OFFSET_PT = 120;
 /** The left edge belongs to the system's back gesture. */
 const BACK_GESTURE_WIDTH_PT = 32;
-const TIMING = { duration: 180 };
+const TIMING_CONFIG = { duration: 180 };
 
 interface TabSwipe {
   gesture: PanGesture;
@@ -34,7 +34,7 @@ export function useTabSwipe(tab: ProfileTab, onChange: (tab: ProfileTab) => void
 
   useLayoutEffect(() => {
     translateX.set(Math.sign(tabIndex - shownIndexRef.current) * ENTRY_OFFSET_PT);
-    translateX.set(withTiming(0, TIMING));
+    translateX.set(withTiming(0, TIMING_CONFIG));
     shownIndexRef.current = tabIndex;
   }, [tabIndex, translateX]);
 
@@ -56,7 +56,7 @@ export function useTabSwipe(tab: ProfileTab, onChange: (tab: ProfileTab) => void
       if (isCompleted && targetTab && Math.abs(distance) >= SWITCH_DISTANCE_PT) {
         scheduleOnRN(onChange, targetTab);
       } else {
-        translateX.set(withTiming(0, TIMING));
+        translateX.set(withTiming(0, TIMING_CONFIG));
       }
     });
 

@@ -9,7 +9,8 @@ import { IconButton } from '@/components/IconButton';
 import { FollowButton } from '@/features/posts/people/FollowButton';
 import { RichText } from '@/features/posts/RichText';
 import { getDirectChatRoute } from '@/navigation/routes';
-import { parseRichText, shortenLinks } from '@/utils/parseRichText';
+import { parseRichText } from '@/utils/parseRichText';
+import { shortenLinks } from '@/utils/shortenLinks';
 
 import { ProfileBadges } from './ProfileBadges';
 import { ProfileIdentity } from './ProfileIdentity';

@@ -10,7 +10,7 @@ import { formatCompactCount, formatCount } from '@/utils/formatCount';
 const MAX_EXACT_COUNT = 99_999;
 const CELL_CLASS = 'grow items-center py-2.5';
 
-function Stat({ count, label }: { count: number; label: string }): ReactNode {
+function LabelledCount({ count, label }: { count: number; label: string }): ReactNode {
   return (
     <>
       <Text variant="heading">
@@ -34,15 +34,18 @@ export function ProfileStats({ profile }: { profile: Profile }): ReactNode {
   return (
     <View className="flex-row flex-wrap rounded-card bg-accentTint">
       <Pressable className={CELL_CLASS} onPress={() => openConnections('followers')}>
-        <Stat count={followerCount} label={followerCount === 1 ? 'Follower' : 'Followers'} />
+        <LabelledCount
+          count={followerCount}
+          label={followerCount === 1 ? 'Follower' : 'Followers'}
+        />
       </Pressable>
       {separator}
       <Pressable className={CELL_CLASS} onPress={() => openConnections('following')}>
-        <Stat count={followingCount} label="Following" />
+        <LabelledCount count={followingCount} label="Following" />
       </Pressable>
       {separator}
       <View accessible className={CELL_CLASS}>
-        <Stat count={postCount} label={postCount === 1 ? 'Post' : 'Posts'} />
+        <LabelledCount count={postCount} label={postCount === 1 ? 'Post' : 'Posts'} />
       </View>
     </View>
   );

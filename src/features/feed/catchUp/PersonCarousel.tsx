@@ -33,7 +33,7 @@ function PersonButton({ actor, postCount }: CatchUpPerson): ReactNode {
   );
 }
 
-export function PeopleStrip({ people }: { people: CatchUpPerson[] }): ReactNode {
+export function PersonCarousel({ people }: { people: CatchUpPerson[] }): ReactNode {
   return (
     <View className="pb-2">
       <View className="flex-row items-center justify-between px-4 pt-1">

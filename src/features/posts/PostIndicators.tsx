@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 
 import { openProfile } from './actions/openProfile';
 
-export function RepostMark({ reposter }: { reposter: Actor }): ReactNode {
+export function RepostIndicator({ reposter }: { reposter: Actor }): ReactNode {
   const { did } = useAccountScope();
 
   return (
@@ -29,7 +29,7 @@ export function RepostMark({ reposter }: { reposter: Actor }): ReactNode {
   );
 }
 
-export function PinnedMark(): ReactNode {
+export function PinnedIndicator(): ReactNode {
   return (
     <View className="flex-row items-center gap-1 pb-1.5 pt-0.5">
       <Icon name="pin" size={15} tone="muted" />
