@@ -27,8 +27,8 @@ export function PostByline({ author, detail, layout, nameVariant }: PostBylinePr
         weight="medium"
         tone="muted"
         numberOfLines={1}
-        // Beside the name, the handle is truncated first.
-        className={isInline ? 'ml-1.5 shrink-[10000]' : 'shrink'}
+        // Beside the name, the handle is truncated first, down to the width of "@…" at 150% text.
+        className={isInline ? 'ml-1.5 min-w-10 shrink-[10000]' : 'shrink'}
       >
         {`@${author.handle}`}
       </Text>
