@@ -13,7 +13,7 @@ import { cursorPagingOptions } from './paging';
 import type { PagedQueryOptions } from './paging';
 import type { ApiRequest } from './transport';
 
-export const CONVERSATIONS_KEY = ['conversations'];
+export const CONVERSATIONS_QUERY_KEY = ['conversations'];
 
 /** A response that includes every change made before `requestedAtMs`, from `performance.now()`. */
 export type Snapshot<Result> = Result & { requestedAtMs: number };
@@ -44,15 +44,15 @@ function getConversationPath(convoId: string): string {
 }
 
 /** Also the prefix of the keys of the conversation's messages and members. */
-export function getConversationKey(convoId: string): QueryKey {
-  return [...CONVERSATIONS_KEY, 'detail', convoId];
+export function getConversationQueryKey(convoId: string): QueryKey {
+  return [...CONVERSATIONS_QUERY_KEY, 'detail', convoId];
 }
 
 export function getConversationsQueryOptions(
   api: ApiClient,
   status: ConversationStatus,
 ): PagedQueryOptions<Snapshot<ConversationPage>> {
-  return buildSnapshotPagesOptions(api, [...CONVERSATIONS_KEY, 'list', status], {
+  return buildSnapshotPagesOptions(api, [...CONVERSATIONS_QUERY_KEY, 'list', status], {
     path: '/conversations',
     query: { status },
     schema: zConversationPage,
@@ -64,7 +64,7 @@ export function getConversationQueryOptions(
   convoId: string,
 ): UseQueryOptions<Snapshot<Conversation>> {
   return {
-    queryKey: getConversationKey(convoId),
+    queryKey: getConversationQueryKey(convoId),
     queryFn: ({ signal }) =>
       requestSnapshot(api, { path: getConversationPath(convoId), schema: zConversation, signal }),
   };
@@ -76,7 +76,7 @@ export function getMessagesQueryOptions(
 ): PagedQueryOptions<Snapshot<ChatItemPage>> {
   const request = { path: `${getConversationPath(convoId)}/messages`, schema: zChatItemPage };
   return {
-    ...buildSnapshotPagesOptions(api, [...getConversationKey(convoId), 'messages'], request),
+    ...buildSnapshotPagesOptions(api, [...getConversationQueryKey(convoId), 'messages'], request),
     // Socket events keep the history current.
     staleTime: Infinity,
   };

@@ -1,5 +1,5 @@
 import type { ApiClient } from './client';
-import { getConversationKey } from './conversations';
+import { getConversationQueryKey } from './conversations';
 import type {
   Conversation,
   GroupMemberPage,
@@ -27,7 +27,7 @@ export function getMembersQueryOptions(
   convoId: string,
   memberCount: number,
 ): PagedQueryOptions<GroupMemberPage> {
-  const queryKey = [...getConversationKey(convoId), 'members', memberCount];
+  const queryKey = [...getConversationQueryKey(convoId), 'members', memberCount];
   const request = { path: `${getGroupPath(convoId)}/members`, schema: zGroupMemberPage };
   return { ...buildPagedQueryOptions(api, queryKey, request), gcTime: 0 };
 }
@@ -75,7 +75,7 @@ export function getJoinRequestsQueryOptions(
   api: ApiClient,
   convoId: string,
 ): PagedQueryOptions<JoinRequestPage> {
-  const queryKey = [...getConversationKey(convoId), 'joinRequests'];
+  const queryKey = [...getConversationQueryKey(convoId), 'joinRequests'];
   const request = { path: `${getGroupPath(convoId)}/join-requests`, schema: zJoinRequestPage };
   return { ...buildPagedQueryOptions(api, queryKey, request), gcTime: 0 };
 }

@@ -6,7 +6,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { EmptyState } from './EmptyState';
 
-interface QueryFallbackProps {
+export interface QueryFallbackProps {
   query: { error: Error | null; refetch: () => unknown };
   skeleton: ReactNode;
 }

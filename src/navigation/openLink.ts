@@ -3,20 +3,17 @@ import { getCustomTabsSupportingBrowsersAsync, openBrowserAsync } from 'expo-web
 import { Platform } from 'react-native';
 
 import { confirmAction } from '@/components/dialog';
-import { showToast } from '@/components/toast';
+import { showFailureToast } from '@/components/toast';
 
 import { getLinkRoute } from './getLinkRoute';
+import { getSiteHost } from './getSiteHost';
 import { parseLink, parseWebUrl } from './parseLink';
 
 /** Accepts any top-level domain, because a list of them would let an unlisted one pass unchecked. */
 const HOST_PATTERN = /(?:[\p{L}\p{M}\d-]+\.)+\p{L}{2,}/u;
 
 function showLinkFailure(): void {
-  showToast({ icon: 'alert-circle-outline', message: "Couldn't open that link." });
-}
-
-function getSiteHost(url: URL): string {
-  return url.hostname.replace(/^www\./, '');
+  showFailureToast("Couldn't open that link.");
 }
 
 /** Returns a host that `displayText` names and that is not the host of `destination`. */

@@ -1,5 +1,7 @@
 // The browser extension bundles this file, so it must not import React Native or Expo.
 
+import { cleanPastedText } from '@/utils/cleanPastedText';
+
 /** `actor` is a handle or a DID. */
 export interface RecordLink {
   type: 'post' | 'feed' | 'list' | 'starterPack';
@@ -22,8 +24,6 @@ const WEB_HOSTS = ['bsky.app', 'www.bsky.app'];
 const SHORT_LINK_HOST = 'go.bsky.app';
 
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
-/** Bidirectional controls and zero-width spaces, which copying from a web page adds. */
-const INVISIBLE_CHARACTER_PATTERN = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 const DID_PATTERN = /^did:[a-z]+:[\w.:%-]*[\w.-]$/;
 const HANDLE_PATTERN = /^[a-z\d-]+(\.[a-z\d-]+)+$/;
 const RECORD_KEY_PATTERN = /^[\w.:~-]{1,512}$/;
@@ -38,11 +38,6 @@ const RECORD_TYPES_BY_SEGMENT = new Map<string, RecordLink['type']>([
   ['feed', 'feed'],
   ['lists', 'list'],
 ]);
-
-/** Removes the invisible characters and outer whitespace that pasting adds. */
-export function cleanPastedText(text: string): string {
-  return text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim();
-}
 
 /** An address without a scheme is read as HTTPS. */
 function parseUrl(text: string): URL | undefined {

@@ -1,5 +1,7 @@
 import type { Href } from 'expo-router';
 
+import type { ReportSubject } from '@/api/generated/types.gen';
+
 export function getThreadRoute(postUri: string): Href {
   return { pathname: '/thread', params: { uri: postUri } };
 }
@@ -50,12 +52,6 @@ export function getArchiveThreadRoute(postUri: string): Href {
   return { pathname: '/archive-thread', params: { uri: postUri } };
 }
 
-export type ReportParams =
-  | { type: 'post'; uri: string; cid: string }
-  | { type: 'account'; did: string }
-  | { type: 'conversation'; did: string; convoId: string }
-  | { type: 'message'; did: string; convoId: string; messageId: string };
-
-export function getReportRoute(params: ReportParams): Href {
+export function getReportRoute(params: ReportSubject): Href {
   return { pathname: '/report', params };
 }

@@ -100,7 +100,7 @@ async function readSharedZip(shareFile) {
 }
 
 describe('a successful export', () => {
-  it("shares the server's files with the device's drafts and settings, and no token", async () => {
+  it("shares the server's files with the device's drafts and settings", async () => {
     const { shareFile } = await renderBackupScreen();
     writeFile(new File(Paths.document, 'drafts', 'fern.jpg'), 'pixels');
     const posts = [{ text: 'Unsent thought', media: [{ fileName: 'fern.jpg' }] }];
@@ -115,6 +115,14 @@ describe('a successful export', () => {
       'dogear/draft-media/fern.jpg': 'pixels',
       'dogear/settings.json': expect.stringContaining('"themeMode": "system"'),
     });
+  });
+
+  it('includes no token', async () => {
+    const { shareFile } = await renderBackupScreen();
+
+    await pressButton('Export');
+
+    const files = await readSharedZip(shareFile);
     expect(JSON.stringify(files)).not.toMatch(/access-1|refresh-1/);
   });
 
@@ -137,7 +145,7 @@ describe('a successful export', () => {
     expect(screen.getByText(/no longer has 2 media files/)).toBeOnTheScreen();
   });
 
-  it('outlasts a failed poll', async () => {
+  it('completes after a failed poll', async () => {
     const { backend } = await renderBackupScreen({ status: 'collecting', mediaCount: 8 });
     await pressButton('Export');
     await screen.findByText('Collecting 0 of 8 media files');
@@ -160,13 +168,13 @@ describe('a successful export', () => {
 });
 
 describe('an interrupted export', () => {
-  const loseConnection = () => Promise.reject(new Error('Connection lost'));
+  const rejectDownload = () => Promise.reject(new Error('Connection lost'));
 
   it.each([0, 1, 60, SERVER_ZIP.length])(
     'leaves no file if the download fails after %i bytes',
     async (byteCount) => {
       await renderBackupScreen();
-      stubDownload(byteCount, loseConnection);
+      stubDownload(byteCount, rejectDownload);
 
       await pressButton('Export');
 
@@ -216,7 +224,7 @@ describe('an interrupted export', () => {
 
   it('downloads the same backup on a retry, without collecting it again', async () => {
     const { backend } = await renderBackupScreen();
-    stubDownload(SERVER_ZIP.length).mockImplementationOnce(loseConnection);
+    stubDownload(SERVER_ZIP.length).mockImplementationOnce(rejectDownload);
     await pressButton('Export');
 
     await pressButton('Try again');
@@ -236,7 +244,7 @@ describe('an interrupted export', () => {
     expect(backend.getRequests('POST /backup')).toEqual([]);
   });
 
-  it('says so if the device lacks room for the backup', async () => {
+  it('reports insufficient storage', async () => {
     await renderBackupScreen({ sizeBytes: Paths.availableDiskSpace });
 
     await pressButton('Export');

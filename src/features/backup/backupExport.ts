@@ -18,7 +18,7 @@ export type ExportState =
   | { status: 'completed'; backup: Backup; fileName: string; fileUri: string }
   | { status: 'failed'; error: unknown };
 
-/** Outside the screen, so that an export continues while the user reads on. */
+/** Outside the screen, so that an export continues after the screen unmounts. */
 export const getExportStore = memoizeByAccount(() =>
   createStore<ExportState>(() => ({ status: 'idle' })),
 );

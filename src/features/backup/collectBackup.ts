@@ -1,6 +1,7 @@
 import { ApiError, isTransientError } from '@/api/ApiError';
 import { fetchBackup, startBackup } from '@/api/backup';
 import type { Backup } from '@/api/generated/types.gen';
+import { waitForDuration } from '@/utils/waitForDuration';
 
 import type { ExportTask } from './exportTask';
 
@@ -8,7 +9,7 @@ const POLL_INTERVAL_MS = 750;
 
 /** The backend keeps collecting while the device is offline, so a failed poll changes nothing. */
 async function pollBackup({ scope, signal }: ExportTask, previous: Backup): Promise<Backup | null> {
-  await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  await waitForDuration(POLL_INTERVAL_MS);
   try {
     return await fetchBackup(scope.api, signal);
   } catch (error) {
@@ -19,7 +20,7 @@ async function pollBackup({ scope, signal }: ExportTask, previous: Backup): Prom
 
 /**
  * Resolves once the backend holds a complete backup. If an interrupted export has left one there,
- * `confirmReuse` decides whether it serves.
+ * `confirmReuse` decides whether to return it.
  */
 export async function collectBackup(
   task: ExportTask,

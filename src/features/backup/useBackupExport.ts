@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { useAccountScope, useCurrentAccount } from '@/auth/AccountScope';
-import { showErrorToast, showToast } from '@/components/toast';
+import { showErrorToast, showFailureToast, showToast } from '@/components/toast';
 import { useServices } from '@/services/DeviceServices';
 
 import { exportBackup, getExportStore } from './backupExport';
@@ -33,7 +33,7 @@ export function useBackupExport(): BackupExport {
       const action = { label: 'Save', onPress: () => shareBackup(result.fileUri) };
       showToast({ message: 'Your backup is ready.', action });
     } else if (result.status === 'failed') {
-      showToast({ icon: 'alert-circle-outline', message: "Your backup didn't finish." });
+      showFailureToast("Your backup didn't finish.");
     }
   }
 

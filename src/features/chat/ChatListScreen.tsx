@@ -13,9 +13,9 @@ import { getConversationRoute } from '@/navigation/routes';
 import { memoizeByAccount } from '@/storage/instanceCache';
 
 import { ChatAccessGate } from './ChatAccessGate';
+import { ChatRequestsRow } from './list/ChatRequestsRow';
 import { ConversationList } from './list/ConversationList';
 import { filterConversations } from './list/filterConversations';
-import { RequestsRow } from './list/RequestsRow';
 import { useConversations } from './list/useConversations';
 
 /** Outlives the screen, which remounts when a tablet rotates. */
@@ -53,7 +53,7 @@ export function ChatListScreen({
           onSelect={({ id }) => onOpenRoute(getConversationRoute(id))}
           header={
             isSearching ? undefined : (
-              <RequestsRow onPress={() => onOpenRoute('/messages/requests')} />
+              <ChatRequestsRow onPress={() => onOpenRoute('/messages/requests')} />
             )
           }
           emptyState={

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 
-import { getConversationKey, leaveConversation } from '@/api/conversations';
+import { getConversationQueryKey, leaveConversation } from '@/api/conversations';
 import type { Conversation } from '@/api/generated/types.gen';
 import { useAccountScope } from '@/auth/AccountScope';
 import { confirmAction } from '@/components/dialog';
@@ -38,7 +38,7 @@ export function useLeaveConversation(
     onSuccess: (_result, convoId) => {
       recordConversation(did, convoId, null);
       void queryClient.invalidateQueries({
-        queryKey: getConversationKey(convoId),
+        queryKey: getConversationQueryKey(convoId),
         refetchType: 'none',
       });
       if (navigation.isFocused()) onLeft?.();

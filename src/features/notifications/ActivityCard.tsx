@@ -6,6 +6,8 @@ import { useAccountScope } from '@/auth/AccountScope';
 import type { AccountScope } from '@/auth/AccountScope';
 import { AvatarStack } from '@/components/AvatarStack';
 import { Pressable } from '@/components/Pressable';
+import { buildCustomActionProps } from '@/features/posts/accessibility/buildCustomActions';
+import type { CustomActions } from '@/features/posts/accessibility/buildCustomActions';
 import { expandAge, joinPhrases } from '@/features/posts/accessibility/describePost';
 import { openProfile } from '@/features/posts/actions/openProfile';
 import { openThread } from '@/features/posts/actions/openThread';
@@ -42,7 +44,7 @@ export function ActivityCard({ group, age }: ActivityCardProps): ReactNode {
   const { activityList } = REASON_STYLES[newest.reason];
 
   const listActionName = `See all ${activityList}`;
-  const actions: Record<string, () => void> = {
+  const actions: CustomActions = {
     'Open profile': () => openProfile(newest.author.did),
     ...(post &&
       activityList && { [listActionName]: () => openPostActivity(post.uri, activityList) }),
@@ -58,8 +60,7 @@ export function ActivityCard({ group, age }: ActivityCardProps): ReactNode {
     <Pressable
       role="article"
       aria-label={label}
-      accessibilityActions={Object.keys(actions).map((name) => ({ name, label: name }))}
-      onAccessibilityAction={(event) => actions[event.nativeEvent.actionName]?.()}
+      {...buildCustomActionProps(actions)}
       onAccessibilityTap={() => openSubject(scope, group)}
       onPress={() => openSubject(scope, group)}
     >

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import type { Post } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
-import { getThumbnailUrl } from '@/features/posts/embeds/getThumbnailUrl';
+import { getPostThumbnailUrl } from '@/features/posts/embeds/getThumbnailUrl';
 
 import { getExcerpt } from './describeGroup';
 
 export function PostExcerpt({ post }: { post: Post }): ReactNode {
-  const { media } = post.embed;
-  const thumbnailUrl = media && !post.moderation ? getThumbnailUrl(media) : undefined;
+  const thumbnailUrl = getPostThumbnailUrl(post);
 
   return (
     <View className="flex-row items-center gap-2.5">

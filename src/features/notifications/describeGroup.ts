@@ -1,5 +1,5 @@
 import type { Post } from '@/api/generated/types.gen';
-import { describeModeration } from '@/features/posts/describeModeration';
+import { describeHiddenPost } from '@/features/posts/describeModeration';
 import { formatQuantity } from '@/utils/formatCount';
 
 import type { NotificationGroup } from './groupNotifications';
@@ -20,5 +20,5 @@ export function describeAction({ newest, authorsByDid, post }: NotificationGroup
 }
 
 export function getExcerpt({ text, moderation }: Post): string {
-  return moderation?.action === 'collapse' ? `Hidden: ${describeModeration(moderation)}` : text;
+  return moderation?.action === 'collapse' ? describeHiddenPost(moderation) : text;
 }

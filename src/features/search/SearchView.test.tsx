@@ -22,7 +22,7 @@ const FEED = {
   description: 'Old and new',
   creator: { did: 'did:plc:mira', handle: 'mira.test', displayName: 'Mira' },
 };
-const FAILURE = buildErrorResponse(422, 'UPSTREAM_REFUSED');
+const ERROR_RESPONSE = buildErrorResponse(422, 'UPSTREAM_REFUSED');
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -52,14 +52,14 @@ function typeText(text) {
 
 describe('without a query', () => {
   it('shows suggested feeds when trends fail', async () => {
-    await renderSearchView({ trending: FAILURE });
+    await renderSearchView({ trending: ERROR_RESPONSE });
 
     expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
     expect(screen.getByRole('button', { name: 'Maps, Old and new' })).toBeVisible();
   });
 
   it('shows trends when suggested feeds fail', async () => {
-    await renderSearchView({ feeds: FAILURE });
+    await renderSearchView({ feeds: ERROR_RESPONSE });
 
     expect(screen.getByRole('button', { name: '1. #aurora, Northern lights' })).toBeVisible();
   });
@@ -102,7 +102,7 @@ describe('with a query', () => {
     setText('maps');
     await screen.findByText('No posts found');
 
-    await act(async () => sendLateResponse(FAILURE));
+    await act(async () => sendLateResponse(ERROR_RESPONSE));
 
     expect(screen.getByText('No posts found')).toBeOnTheScreen();
   });

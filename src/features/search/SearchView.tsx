@@ -1,5 +1,5 @@
-import { useIsFocused, useScrollToTop } from 'expo-router';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { SearchField } from '@/components/SearchField';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useScaledWidth } from '@/hooks/useScaledWidth';
+import { useTabReselect } from '@/hooks/useTabReselect';
 
 import { ExploreSections } from './explore/ExploreSections';
 import { RecentSearchesSection } from './explore/RecentSearchesSection';
@@ -36,10 +37,7 @@ export function SearchView({ initialQuery }: { initialQuery: string }): ReactNod
     setIsSearching(false);
   }
 
-  // Pressing the selected tab returns to its start, which here means leaving the search.
-  const tabPressRef = useRef<{ scrollToTop: () => void }>(null);
-  useImperativeHandle(tabPressRef, () => ({ scrollToTop: cancelSearch }));
-  useScrollToTop(tabPressRef);
+  useTabReselect(cancelSearch);
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>

@@ -5,7 +5,8 @@ import { useDebouncedCallback } from 'use-debounce';
 
 import { useAccountScope } from '@/auth/AccountScope';
 import { openLink } from '@/navigation/openLink';
-import { cleanPastedText, parseLink } from '@/navigation/parseLink';
+import { parseLink } from '@/navigation/parseLink';
+import { cleanPastedText } from '@/utils/cleanPastedText';
 
 import { addRecentSearch } from './recentSearches';
 import type { Search, SearchSegment } from './recentSearches';

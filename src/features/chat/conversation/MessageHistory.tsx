@@ -17,7 +17,7 @@ import { MessageListSkeleton } from './MessageListSkeleton';
 import { useChatItems } from './useChatItems';
 import { useMarkRead } from './useMarkRead';
 import { useMessageAnnouncements } from './useMessageAnnouncements';
-import { useOpenConversation } from './useOpenConversation';
+import { useReportOpenConversation } from './useReportOpenConversation';
 import { MessageSheet } from '../message/MessageSheet';
 
 export function MessageHistory({ conversation }: { conversation: Conversation }): ReactNode {
@@ -30,7 +30,7 @@ export function MessageHistory({ conversation }: { conversation: Conversation })
   const isForeground = useIsForeground();
   const isLoaded = query.data !== undefined;
   const isVisible = isFocused && isForeground && isLoaded;
-  useOpenConversation(convoId, isVisible);
+  useReportOpenConversation(convoId, isVisible);
   useMarkRead(conversation, isVisible);
   useMessageAnnouncements(isVisible ? items : undefined);
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 
-import { PeopleList } from '../people/PeopleList';
+import { ActorSearchList } from '../people/ActorSearchList';
 
 interface MemberPickerProps {
   selectedActors: Actor[];
@@ -52,7 +52,7 @@ export function MemberPicker({
 
   return (
     <>
-      <PeopleList onSelect={toggleActor} renderTrailing={renderCheckbox} />
+      <ActorSearchList onSelect={toggleActor} renderTrailing={renderCheckbox} />
       {selectedActors.length > 0 && (
         <ScrollView
           horizontal

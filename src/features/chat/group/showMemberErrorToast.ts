@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@/api/ApiError';
-import { showErrorToast, showToast } from '@/components/toast';
+import { showErrorToast, showFailureToast } from '@/components/toast';
 
 /** The network does not say which of the picked people refused. */
 export function showMemberErrorToast(error: Error): void {
@@ -7,8 +7,5 @@ export function showMemberErrorToast(error: Error): void {
     showErrorToast(error);
     return;
   }
-  showToast({
-    icon: 'alert-circle-outline',
-    message: "Someone you picked doesn't accept group invitations from you.",
-  });
+  showFailureToast("Someone you picked doesn't accept group invitations from you.");
 }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/ApiError';
-import { getConversationKey } from '@/api/conversations';
+import { getConversationQueryKey } from '@/api/conversations';
 import type { Invite, ValidInvite } from '@/api/generated/types.gen';
 import { getInviteQueryOptions, joinGroup, withdrawJoinRequest } from '@/api/invites';
 import { useAccountScope } from '@/auth/AccountScope';
@@ -23,7 +23,7 @@ export function useInviteAction(invite: ValidInvite): UseMutationResult<Invite, 
     },
     onSuccess: (newInvite) => {
       if (newInvite.state === 'member') {
-        void queryClient.invalidateQueries({ queryKey: getConversationKey(convoId) });
+        void queryClient.invalidateQueries({ queryKey: getConversationQueryKey(convoId) });
       } else {
         showInvite(newInvite);
       }

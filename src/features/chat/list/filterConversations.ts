@@ -1,7 +1,7 @@
 import type { Conversation } from '@/api/generated/types.gen';
 
 /** Ignores case, accents, full-width forms and the invisible characters that pasting adds. */
-function foldText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036F\p{Cf}]/gu, '')
@@ -13,12 +13,12 @@ export function filterConversations(
   conversations: Conversation[],
   searchText: string,
 ): Conversation[] {
-  const term = foldText(searchText).trim();
+  const term = normalizeSearchText(searchText).trim();
   if (term === '') return conversations;
 
   return conversations.filter(({ name, members }) =>
     [name, ...members.flatMap(({ displayName, handle }) => [displayName, `@${handle}`])].some(
-      (text) => foldText(text).includes(term),
+      (text) => normalizeSearchText(text).includes(term),
     ),
   );
 }

@@ -1,4 +1,4 @@
-import { CONVERSATIONS_KEY } from '@/api/conversations';
+import { CONVERSATIONS_QUERY_KEY } from '@/api/conversations';
 import type { ChatEvent } from '@/api/generated/types.gen';
 import { zChatEvent, zChatEventBatch } from '@/api/generated/zod.gen';
 import type { AccountScope } from '@/auth/AccountScope';
@@ -30,10 +30,10 @@ function advanceRev(state: SyncState, rev: string): void {
   if (!state.rev || rev > state.rev) state.rev = rev;
 }
 
-async function reloadChats({ queryClient }: AccountScope): Promise<void> {
+async function refetchConversations({ queryClient }: AccountScope): Promise<void> {
   // An invalidation alone would accept a first response that is already under way.
-  await queryClient.cancelQueries({ queryKey: CONVERSATIONS_KEY });
-  await queryClient.invalidateQueries({ queryKey: CONVERSATIONS_KEY });
+  await queryClient.cancelQueries({ queryKey: CONVERSATIONS_QUERY_KEY });
+  await queryClient.invalidateQueries({ queryKey: CONVERSATIONS_QUERY_KEY });
 }
 
 function clearUnreadCount(scope: AccountScope, convoId: string, readRev: string): void {
@@ -59,7 +59,7 @@ function applyEvent(scope: AccountScope, event: ChatEvent): void {
       clearUnreadCount(scope, event.convoId, event.rev);
       break;
     case 'chat.reset':
-      void reloadChats(scope);
+      void refetchConversations(scope);
       break;
   }
 }

@@ -42,9 +42,13 @@ async function deliverMessage(scope: AccountScope, unsentMessage: UnsentMessage)
   removeUnsentMessages(did, [clientId]);
 }
 
-function markFailed(did: string, { convoId, clientId }: UnsentMessage, error: Error): void {
+function handleDeliveryError(
+  did: string,
+  { convoId, clientId }: UnsentMessage,
+  error: Error,
+): void {
   if (isTransientError(error)) {
-    // The messages queued behind this one fail too, so that none overtakes it.
+    // The messages queued behind this one fail too, so that none is delivered out of order.
     const clientIds = listSendingMessages(did, convoId).map((message) => message.clientId);
     setUnsentState(did, clientIds, 'failed');
     AccessibilityInfo.announceForAccessibility('Message not sent');
@@ -62,7 +66,7 @@ function enqueueMessage(scope: AccountScope, message: UnsentMessage): void {
     retry: (failureCount, error) =>
       failureCount < RETRY_DELAYS_MS.length && isTransientError(error) && onlineManager.isOnline(),
     retryDelay: (failureCount) => RETRY_DELAYS_MS[failureCount] ?? 0,
-    onError: (error) => markFailed(scope.did, message, error),
+    onError: (error) => handleDeliveryError(scope.did, message, error),
   });
   void Promise.allSettled([observer.mutate()]).then(() => observer.reset());
 }

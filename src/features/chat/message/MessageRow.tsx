@@ -6,13 +6,14 @@ import { useAccountScope } from '@/auth/AccountScope';
 import { Avatar } from '@/components/Avatar';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
+import { buildCustomActionProps } from '@/features/posts/accessibility/buildCustomActions';
 import type { CustomActions } from '@/features/posts/accessibility/buildCustomActions';
 import { RecordEmbedView } from '@/features/posts/embeds/RecordEmbedView';
 import { getFirstName } from '@/utils/getFirstName';
 
-import { Bubble } from './Bubble';
 import { describeMessage, getSenderName } from './describeMessage';
 import { buildContentActions, buildMessageActions } from './messageActions';
+import { MessageBubble } from './MessageBubble';
 import { ReactionBar } from './ReactionBar';
 import { InviteCard } from '../invite/InviteCard';
 
@@ -63,8 +64,7 @@ export function MessageRow({
       <Pressable
         role="article"
         aria-label={describeMessage(message, scope.did)}
-        accessibilityActions={Object.keys(actions).map((name) => ({ name, label: name }))}
-        onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
+        {...buildCustomActionProps(actions)}
         onAccessibilityTap={selectMessage}
         onPress={selectMessage}
         onLongPress={selectMessage}
@@ -92,7 +92,7 @@ export function MessageRow({
             </View>
           )}
           {invite && <InviteCard invite={invite} />}
-          <Bubble segments={message.segments} variant={isOwn ? 'outgoing' : 'incoming'} />
+          <MessageBubble segments={message.segments} variant={isOwn ? 'outgoing' : 'incoming'} />
           {hasReactions && <ReactionBar convoId={convoId} message={message} />}
         </View>
       </Pressable>

@@ -10,8 +10,8 @@ import { Text } from '@/components/Text';
 
 import { findReaction } from './reactions';
 
-const QUICK_EMOJI = ['❤️', '👍', '😂', '🎉', '😮', '😢'];
-const MORE_EMOJI =
+const DEFAULT_EMOJI = ['❤️', '👍', '😂', '🎉', '😮', '😢'];
+const ADDITIONAL_EMOJI =
   '😀 😊 😍 🥰 😅 😭 🤔 🙄 😬 😴 🥳 😡 👏 🙌 🙏 👋 💪 🤝 👎 👀 🔥 ✨ 💯 ✅ ❌ ❓ 💔 ☕ 🐕'.split(
     ' ',
   );
@@ -26,8 +26,8 @@ export function ReactionPicker({ message, onToggle }: ReactionPickerProps): Reac
   const [isExpanded, setIsExpanded] = useState(false);
   const usedEmoji = message.reactions.map(({ value }) => value);
   const values = isExpanded
-    ? [...new Set([...QUICK_EMOJI, ...MORE_EMOJI, ...usedEmoji])]
-    : QUICK_EMOJI;
+    ? [...new Set([...DEFAULT_EMOJI, ...ADDITIONAL_EMOJI, ...usedEmoji])]
+    : DEFAULT_EMOJI;
 
   return (
     <View className="flex-row flex-wrap gap-2 px-4 pb-2">

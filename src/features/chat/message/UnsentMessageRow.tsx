@@ -13,8 +13,8 @@ import { removeUnsentMessages } from '@/storage/chatOutbox';
 import type { UnsentMessage } from '@/storage/chatOutbox';
 import { parseRichText } from '@/utils/parseRichText';
 
-import { Bubble } from './Bubble';
 import { buildCopyActions } from './messageActions';
+import { MessageBubble } from './MessageBubble';
 import { AttachedPost } from '../conversation/AttachedPost';
 import { retryMessage } from '../live/outbox';
 
@@ -75,7 +75,10 @@ export function UnsentMessageRow({ message }: { message: UnsentMessage }): React
           className="max-w-[80%] items-end gap-1"
         >
           {postUri && <AttachedPost postUri={postUri} />}
-          <Bubble segments={parseRichText(text)} variant={hasFailed ? 'failed' : 'outgoing'} />
+          <MessageBubble
+            segments={parseRichText(text)}
+            variant={hasFailed ? 'failed' : 'outgoing'}
+          />
         </Pressable>
       </View>
       {hasFailed && (

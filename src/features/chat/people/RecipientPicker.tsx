@@ -5,7 +5,7 @@ import type { Conversation } from '@/api/generated/types.gen';
 import { Spinner } from '@/components/Spinner';
 
 import { useConversationMutation } from '../useConversationMutation';
-import { PeopleList } from './PeopleList';
+import { ActorSearchList } from './ActorSearchList';
 
 interface RecipientPickerProps {
   renderHeader: (searchText: string) => ReactNode;
@@ -21,7 +21,7 @@ export function RecipientPicker({ renderHeader, onPick }: RecipientPickerProps):
   } = useConversationMutation(openDirectChat);
 
   return (
-    <PeopleList
+    <ActorSearchList
       renderHeader={renderHeader}
       onSelect={({ did }) => openChat(did, { onSuccess: onPick })}
       renderTrailing={({ did }) => isPending && did === pickedDid && <Spinner />}

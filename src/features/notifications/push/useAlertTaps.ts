@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { zPushWebhookPayload } from '@/api/generated/zod.gen';
 import { getAccounts } from '@/auth/accounts';
 import { useSwitchAccount } from '@/auth/useSwitchAccount';
-import { showToast } from '@/components/toast';
+import { showFailureToast } from '@/components/toast';
 import { getSystemLinkPath } from '@/navigation/getSystemLinkPath';
 import { useServices } from '@/services/DeviceServices';
 
@@ -23,10 +23,7 @@ export function useAlertTaps(): void {
 
     const account = getAccounts().find(({ did }) => did === alert.accountDid);
     if (!account) {
-      showToast({
-        icon: 'alert-circle-outline',
-        message: "That alert is for an account that's signed out.",
-      });
+      showFailureToast("That alert is for an account that's signed out.");
       return;
     }
 

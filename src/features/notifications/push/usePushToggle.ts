@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ApiError } from '@/api/ApiError';
 import type { PushCategory } from '@/api/generated/types.gen';
 import { useAccountScope } from '@/auth/AccountScope';
-import { showErrorToast, showToast } from '@/components/toast';
+import { showErrorToast, showFailureToast } from '@/components/toast';
 import { useSetting } from '@/hooks/useSetting';
 import { useServices } from '@/services/DeviceServices';
 import { getSettingsStore } from '@/storage/settings';
@@ -35,11 +35,9 @@ function revertChange(did: string, change: CategoryChange): void {
   storeChange(did, { ...change, isEnabled: !change.isEnabled });
 }
 
-function showFailure(error: Error): void {
+function showRegistrationError(error: Error): void {
   if (error instanceof ApiError) showErrorToast(error);
-  else {
-    showToast({ icon: 'alert-circle-outline', message: "Couldn't set up alerts on this device." });
-  }
+  else showFailureToast("Couldn't set up alerts on this device.");
 }
 
 export function usePushToggle(): PushToggle {
@@ -71,7 +69,7 @@ export function usePushToggle(): PushToggle {
     },
     onError: (error, change) => {
       revertChange(scope.did, change);
-      showFailure(error);
+      showRegistrationError(error);
     },
   });
 

@@ -1,4 +1,5 @@
 import type { CollectionEmbed, LinkEmbed, UnavailableEmbed } from '@/api/generated/types.gen';
+import { getSiteHost } from '@/navigation/getSiteHost';
 import { parseWebUrl } from '@/navigation/parseLink';
 
 const COLLECTION_NOUNS = { feed: 'Feed', list: 'List', starterPack: 'Starter pack' };
@@ -21,5 +22,6 @@ export function describeCollection({
 }
 
 export function getLinkHost({ uri }: LinkEmbed): string {
-  return parseWebUrl(uri)?.hostname.replace(/^www\./, '') ?? uri;
+  const url = parseWebUrl(uri);
+  return url ? getSiteHost(url) : uri;
 }

@@ -18,13 +18,17 @@ import { TrendingSection } from './TrendingSection';
 import { useSuggestedFeeds } from './useSuggestedFeeds';
 import type { SuggestedFeeds } from './useSuggestedFeeds';
 
-interface SectionsProps {
+interface ExploreContentProps {
   trendingQuery: UseQueryResult<TrendingHashtags>;
   suggestedFeeds: SuggestedFeeds;
   onRetry: () => unknown;
 }
 
-function Sections({ trendingQuery, suggestedFeeds, onRetry }: SectionsProps): ReactNode {
+function ExploreContent({
+  trendingQuery,
+  suggestedFeeds,
+  onRetry,
+}: ExploreContentProps): ReactNode {
   const isOnline = useIsOnline();
   const isTrendingEmpty = trendingQuery.data?.items.length === 0;
   const areFeedsEmpty = suggestedFeeds.query.isSuccess && suggestedFeeds.feeds.length === 0;
@@ -80,7 +84,7 @@ export function ExploreSections({ header }: { header: ReactNode }): ReactNode {
       contentContainerClassName="grow pb-4"
     >
       {header}
-      <Sections
+      <ExploreContent
         trendingQuery={trendingQuery}
         suggestedFeeds={suggestedFeeds}
         onRetry={refetchSections}

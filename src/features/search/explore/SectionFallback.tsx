@@ -3,16 +3,12 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import type { QueryFallbackProps } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-interface SectionFallbackProps {
-  query: { error: Error | null; refetch: () => unknown };
-  skeleton: ReactNode;
-}
-
 /** A `QueryFallback` small enough to leave the other sections in view. */
-export function SectionFallback({ query, skeleton }: SectionFallbackProps): ReactNode {
+export function SectionFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
   const isOnline = useIsOnline();
   if (isOnline && !query.error) return skeleton;
 

@@ -13,12 +13,12 @@ import type { SuggestedFeeds } from './useSuggestedFeeds';
 const MAX_FEED_COUNT = 10;
 const SEE_ALL_ACTION = { label: 'See all', onPress: (): void => router.push('/suggested-feeds') };
 
-interface FeedsProps {
+interface SuggestedFeedListProps {
   feeds: FeedSummary[];
   layout: 'cards' | 'rows';
 }
 
-function Feeds({ feeds, layout }: FeedsProps): ReactNode {
+function SuggestedFeedList({ feeds, layout }: SuggestedFeedListProps): ReactNode {
   if (layout === 'rows') {
     return feeds.map((feed) => <SuggestedFeedRow key={feed.uri} feed={feed} />);
   }
@@ -55,14 +55,14 @@ export function SuggestedFeedsSection({
   query,
   feeds,
   layout,
-}: SuggestedFeeds & FeedsProps): ReactNode {
+}: SuggestedFeeds & SuggestedFeedListProps): ReactNode {
   const hasFeeds = feeds.length > 0;
 
   return (
     <View>
       <SectionHeader title="Suggested feeds" action={hasFeeds ? SEE_ALL_ACTION : undefined} />
       {hasFeeds ? (
-        <Feeds feeds={feeds.slice(0, MAX_FEED_COUNT)} layout={layout} />
+        <SuggestedFeedList feeds={feeds.slice(0, MAX_FEED_COUNT)} layout={layout} />
       ) : (
         <SectionFallback query={query} skeleton={<FeedsSkeleton />} />
       )}

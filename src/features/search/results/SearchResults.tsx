@@ -9,9 +9,9 @@ import { openLink } from '@/navigation/openLink';
 import { parseLink } from '@/navigation/parseLink';
 
 import type { Search, SearchSegment } from '../recentSearches';
+import { ActorResults } from './ActorResults';
 import { HashtagResults } from './HashtagResults';
 import { PostResults } from './PostResults';
-import { UserResults } from './UserResults';
 
 const SEGMENT_OPTIONS = [
   { value: 'posts', label: 'Posts' },
@@ -48,7 +48,7 @@ export function SearchResults({ search, onSelectSegment }: SearchResultsProps): 
         />
       </View>
       {segment === 'posts' && <PostResults query={query} />}
-      {segment === 'users' && <UserResults key={query} query={query} />}
+      {segment === 'users' && <ActorResults key={query} query={query} />}
       {segment === 'hashtags' && <HashtagResults key={query} query={query} />}
     </>
   );

@@ -15,7 +15,7 @@ import { useEntitlement } from '../purchase/useEntitlement';
 import { useSettingState } from '../useSettingState';
 
 const { Rose, Honey, Mint, Sky, Iris } = ACCENT_PRESETS;
-const SPECTRUM = [Rose, Honey, Mint, Sky, Iris] as const;
+const CUSTOM_SWATCH_GRADIENT = [Rose, Honey, Mint, Sky, Iris] as const;
 
 function getCustomSwatchIcon(isSelected: boolean, isSupporter: boolean): IconName {
   if (isSelected) return 'checkmark';
@@ -53,7 +53,7 @@ export function AccentSwatches(): ReactNode {
           onPress={openCustomAccent}
         >
           <LinearGradient
-            colors={SPECTRUM}
+            colors={CUSTOM_SWATCH_GRADIENT}
             start={[0, 0]}
             end={[1, 1]}
             style={StyleSheet.absoluteFill}

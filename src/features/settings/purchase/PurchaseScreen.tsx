@@ -9,7 +9,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionLabel } from '@/components/SectionLabel';
 
 import { useEntitlement } from './useEntitlement';
-import { useStoreRequest } from './useStoreRequest';
+import { usePurchaseRequest } from './usePurchaseRequest';
 
 const OFFER_CONTENT = {
   icon: 'heart-outline',
@@ -25,7 +25,7 @@ const SUPPORTER_CONTENT = {
 
 export function PurchaseScreen(): ReactNode {
   const entitlement = useEntitlement();
-  const { sendRequest, pendingAction, errorMessage } = useStoreRequest();
+  const { sendRequest, pendingAction, errorMessage } = usePurchaseRequest();
   const isSupporter = entitlement.data?.active === true;
 
   return (

@@ -1,1 +1,1 @@
-export { RequestsScreen as default } from '@/features/chat/list/RequestsScreen';
+export { ChatRequestsScreen as default } from '@/features/chat/list/ChatRequestsScreen';

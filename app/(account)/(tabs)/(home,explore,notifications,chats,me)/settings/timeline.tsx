@@ -1,1 +1,1 @@
-export { TimelineScreen as default } from '@/features/settings/TimelineScreen';
+export { TimelineSettingsScreen as default } from '@/features/settings/TimelineSettingsScreen';

@@ -1,1 +1,1 @@
-export { TranslationScreen as default } from '@/features/settings/TranslationScreen';
+export { TranslationSettingsScreen as default } from '@/features/settings/TranslationSettingsScreen';

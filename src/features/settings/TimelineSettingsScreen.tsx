@@ -6,7 +6,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 
 import { useSettingState } from './useSettingState';
 
-export function TimelineScreen(): ReactNode {
+export function TimelineSettingsScreen(): ReactNode {
   const [unifiedReplies, setUnifiedReplies] = useSettingState('unifiedReplies');
   const [cloudSync, setCloudSync] = useSettingState('cloudSync');
 

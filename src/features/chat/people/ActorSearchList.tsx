@@ -18,9 +18,10 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { SearchField } from '@/components/SearchField';
 import { SectionLabel } from '@/components/SectionLabel';
 import { ActorListSkeleton } from '@/components/Skeleton';
-import { cleanPastedText, parseLink } from '@/navigation/parseLink';
+import { parseLink } from '@/navigation/parseLink';
+import { cleanPastedText } from '@/utils/cleanPastedText';
 
-const SEARCH_DELAY_MS = 200;
+const DEBOUNCE_DELAY_MS = 200;
 
 type SharedListProps = Omit<ListProps<Actor>, 'items'>;
 
@@ -36,7 +37,7 @@ function getSearchPrefix(searchText: string): string {
   return link?.type === 'profile' ? link.actor : cleanPastedText(searchText);
 }
 
-function FollowedPeople(listProps: SharedListProps): ReactNode {
+function FollowedActorList(listProps: SharedListProps): ReactNode {
   const { api, did } = useAccountScope();
   const query = useInfiniteQuery(getConnectionsQueryOptions(api, did, 'following'));
 
@@ -58,7 +59,10 @@ function FollowedPeople(listProps: SharedListProps): ReactNode {
   );
 }
 
-function MatchingPeople({ prefix, ...listProps }: SharedListProps & { prefix: string }): ReactNode {
+function MatchingActorList({
+  prefix,
+  ...listProps
+}: SharedListProps & { prefix: string }): ReactNode {
   const { api, did } = useAccountScope();
   const query = useQuery({
     ...getActorSuggestionsQueryOptions(api, prefix),
@@ -85,9 +89,13 @@ function MatchingPeople({ prefix, ...listProps }: SharedListProps & { prefix: st
 }
 
 /** A search for people, which lists those whom the account follows while it is blank. */
-export function PeopleList({ renderHeader, onSelect, renderTrailing }: PeopleListProps): ReactNode {
+export function ActorSearchList({
+  renderHeader,
+  onSelect,
+  renderTrailing,
+}: PeopleListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const [prefix] = useDebounce(getSearchPrefix(searchText), SEARCH_DELAY_MS);
+  const [prefix] = useDebounce(getSearchPrefix(searchText), DEBOUNCE_DELAY_MS);
   const listProps: SharedListProps = {
     keyExtractor: (actor: Actor) => actor.did,
     renderItem: (actor) => (
@@ -111,9 +119,9 @@ export function PeopleList({ renderHeader, onSelect, renderTrailing }: PeopleLis
     <View className="flex-1 pt-3">
       <SearchField placeholder="Search people" value={searchText} onChangeText={setSearchText} />
       {prefix ? (
-        <MatchingPeople prefix={prefix} {...listProps} />
+        <MatchingActorList prefix={prefix} {...listProps} />
       ) : (
-        <FollowedPeople {...listProps} />
+        <FollowedActorList {...listProps} />
       )}
     </View>
   );

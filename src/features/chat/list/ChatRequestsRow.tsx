@@ -13,7 +13,7 @@ function describeRequests(requestCount: number, hasMore: boolean): string {
   return requestCount === 1 ? '1 person wants to chat' : `${requestCount} people want to chat`;
 }
 
-export function RequestsRow({ onPress }: { onPress: () => void }): ReactNode {
+export function ChatRequestsRow({ onPress }: { onPress: () => void }): ReactNode {
   const { query, conversations } = useConversations('request');
   if (conversations.length === 0) return null;
 

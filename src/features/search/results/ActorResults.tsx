@@ -6,7 +6,7 @@ import { useAccountScope } from '@/auth/AccountScope';
 import { EmptyState } from '@/components/EmptyState';
 import { ActorList } from '@/features/posts/people/ActorList';
 
-export function UserResults({ query }: { query: string }): ReactNode {
+export function ActorResults({ query }: { query: string }): ReactNode {
   const { api } = useAccountScope();
   const actorsQuery = useInfiniteQuery(getActorSearchQueryOptions(api, query));
 

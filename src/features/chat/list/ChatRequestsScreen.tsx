@@ -9,7 +9,7 @@ import { ChatScreenFrame } from '../ChatScreenFrame';
 import { ConversationList } from './ConversationList';
 import { useConversations } from './useConversations';
 
-export function RequestsScreen(): ReactNode {
+export function ChatRequestsScreen(): ReactNode {
   const requests = useConversations('request');
   const hint = (
     <Text variant="small" tone="muted" className="px-4 pb-1 pt-3">

@@ -8,7 +8,7 @@ import { getLanguageCode, getLanguageName } from '@/utils/languages';
 
 import { useSettingState } from './useSettingState';
 
-export function TranslationScreen(): ReactNode {
+export function TranslationSettingsScreen(): ReactNode {
   const [translateTo, setTranslateTo] = useSettingState('translateTo');
 
   return (

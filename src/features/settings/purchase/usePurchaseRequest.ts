@@ -8,11 +8,11 @@ import type { StoreResult } from '@/services/purchases';
 
 import { ENTITLEMENT_QUERY_KEY } from './useEntitlement';
 
-type StoreAction = 'purchase' | 'restore';
+type PurchaseAction = 'purchase' | 'restore';
 
-interface StoreRequest {
-  sendRequest: (action: StoreAction) => void;
-  pendingAction?: StoreAction;
+interface PurchaseRequest {
+  sendRequest: (action: PurchaseAction) => void;
+  pendingAction?: PurchaseAction;
   errorMessage?: string;
 }
 
@@ -33,18 +33,18 @@ const MESSAGES = {
   },
 };
 
-function getOutcome(result: StoreResult): keyof (typeof MESSAGES)[StoreAction] {
+function getOutcome(result: StoreResult): keyof (typeof MESSAGES)[PurchaseAction] {
   if (result.status !== 'completed') return result.status;
   return result.entitlement.active ? 'granted' : 'notGranted';
 }
 
-export function useStoreRequest(): StoreRequest {
+export function usePurchaseRequest(): PurchaseRequest {
   const { purchases } = useServices();
   const { queryClient } = useAccountScope();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   const { mutate, isPending, variables } = useMutation({
-    mutationFn: (action: StoreAction) =>
+    mutationFn: (action: PurchaseAction) =>
       action === 'purchase' ? purchases.purchase('supporter') : purchases.restore(),
     onMutate: () => setErrorMessage(undefined),
     onSuccess: (result, action) => {

@@ -15,7 +15,7 @@ interface BubbleProps {
   variant: keyof typeof SURFACE_CLASSES;
 }
 
-export function Bubble({ segments, variant }: BubbleProps): ReactNode {
+export function MessageBubble({ segments, variant }: BubbleProps): ReactNode {
   if (segments.length === 0) return null;
   const tone = variant === 'outgoing' ? 'onAccent' : 'default';
 

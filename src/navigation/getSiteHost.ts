@@ -1,0 +1,3 @@
+export function getSiteHost(url: URL): string {
+  return url.hostname.replace(/^www\./, '');
+}
