@@ -30,7 +30,7 @@ function ToastCard({
         className="min-h-12 flex-row items-center gap-2.5 rounded-card bg-foreground px-4"
       >
         <Icon name={icon} size={20} tone="inverse" />
-        <Text variant="small" weight="bold" tone="inverse" className="flex-1 py-3">
+        <Text variant="small" weight="bold" tone="inverse" className="min-w-0 flex-1 py-3">
           {message}
         </Text>
         {action && (
