@@ -49,12 +49,14 @@ test('a relaunch without the backend shows the saved post, twice and two days la
   }
 });
 
-test('200 posts that arrive in the background leave the viewport alone', async ({ page }) => {
+test('200 posts that arrive while a thread is open leave the viewport alone', async ({ page }) => {
   const savedPost = await readUntilPost(page, 121);
+  await page.getByText('Entry 120.').click();
   await setForeground(page, false);
   await createNumberedPosts(author, 151, 350);
 
-  await setForeground(page, true);
+  await Promise.all([page.waitForResponse(/recount=true/), setForeground(page, true)]);
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect(page.getByRole('button', { name: '229 new posts' })).toBeVisible();
   await expectTopPost(page, savedPost);

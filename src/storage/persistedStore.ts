@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
-import { showToast } from '@/components/toast';
+import { showFailureToast } from '@/components/toast';
 
 import { readItem, writeItem } from './deviceStorage';
 
@@ -36,10 +36,7 @@ async function writeState(key: string, state: unknown): Promise<boolean> {
     await writeItem(key, JSON.stringify({ version: FORMAT_VERSION, state }));
     return true;
   } catch {
-    showToast({
-      icon: 'alert-circle-outline',
-      message: "Couldn't save. This device is out of storage.",
-    });
+    showFailureToast("Couldn't save. This device is out of storage.");
     return false;
   }
 }

@@ -24,7 +24,7 @@ import { useEdgePaging } from './useEdgePaging';
 import { usePositionTracking } from './usePositionTracking';
 import { useTimelinePages } from './useTimelinePages';
 
-const ESTIMATED_ROW_HEIGHT_PX = 240;
+const ESTIMATED_ROW_HEIGHT_PT = 240;
 const VIEWPORT_STABILITY = { data: true, size: true, shouldRestorePosition: isItemRow };
 
 function getInitialScroll(
@@ -68,7 +68,7 @@ export function TimelineList({ timelineWindow }: { timelineWindow: TimelineWindo
         keyExtractor={(row) => row.key}
         getItemType={getRowType}
         renderItem={(row) => <TimelineRowView row={row} timelineWindow={timelineWindow} />}
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT_PT}
         initialScrollIndex={initialScroll}
         maintainVisibleContentPosition={VIEWPORT_STABILITY}
         // A tap on the status bar would discard the position with no way back.

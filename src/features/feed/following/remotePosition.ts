@@ -14,8 +14,9 @@ export function chooseRemoteAction(
   { local, lastRemoteUpdatedAt, deviceId, hasScrolled }: RemotePositionContext,
 ): 'ignore' | 'jump' | 'offer' {
   if (remote.updatedAt === lastRemoteUpdatedAt) return 'ignore';
-  if (local && remote.deviceId === deviceId) return 'ignore';
 
   const isNewer = !local || remote.updatedAt > local.updatedAt;
+  // A newer record with this deviceId comes from a device that was restored from the same backup.
+  if (remote.deviceId === deviceId && !isNewer) return 'ignore';
   return isNewer && !hasScrolled ? 'jump' : 'offer';
 }

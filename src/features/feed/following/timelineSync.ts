@@ -101,7 +101,9 @@ async function restoreWindow(scope: AccountScope, signal: AbortSignal): Promise<
   const positionStore = getPositionStore(scope.did);
   const { position } = positionStore.getState();
   if (position && isSameItem(position, viewport)) {
-    positionStore.setState({ position: { ...position, ...content.anchor } });
+    const restoredPosition = { ...position, ...content.anchor };
+    positionStore.setState({ position: restoredPosition });
+    timelineStore.setState({ marker: restoredPosition });
   }
   showWindow(scope, content);
 }
